@@ -1,0 +1,62 @@
+const systemTexts = require('./localization/en/system.json')
+const { version } = require('./package.json')
+
+const IDENTIFIER = 'app.rimlight'
+const GROUND = '#09090b'
+
+module.exports = {
+  name: 'Rimlight',
+  slug: 'rimlight',
+  scheme: 'rimlight',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: GROUND,
+  icon: './assets/icon.png',
+  locales: {
+    en: './localization/en/system.json',
+    fr: './localization/fr/system.json',
+    es: './localization/es/system.json',
+  },
+  ios: {
+    bundleIdentifier: IDENTIFIER,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.security.application-groups': [`group.${IDENTIFIER}`] },
+    infoPlist: systemTexts.ios,
+  },
+  android: {
+    package: IDENTIFIER,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: GROUND,
+    },
+  },
+  plugins: [
+    [
+      'expo-build-properties',
+      { ios: { deploymentTarget: '18.0' }, android: { minSdkVersion: 26 } },
+    ],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 140, backgroundColor: GROUND },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'fr', 'es'] }],
+    [
+      'expo-location',
+      { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false },
+    ],
+    [
+      'expo-camera',
+      { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-background-task',
+    './plugins/withPhotos',
+    './plugins/withAlerts',
+    './plugins/withAndroidSurfaces',
+    './plugins/withAppleSurfaces',
+  ],
+}
