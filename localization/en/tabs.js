@@ -1,0 +1,7 @@
+export default {
+  today: 'Today',
+  map: 'Map',
+  spots: 'Spots',
+  alerts: 'Alerts',
+  journal: 'Journal',
+}

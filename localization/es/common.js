@@ -1,0 +1,42 @@
+export default {
+  back: 'Atrás',
+  close: 'Cerrar',
+  cancel: 'Cancelar',
+  save: 'Guardar',
+  delete: 'Eliminar',
+  edit: 'Editar',
+  undo: 'Deshacer',
+  retry: 'Reintentar',
+  openSettings: 'Abrir ajustes',
+  here: 'Aquí',
+  searchPlace: 'Buscar un lugar',
+  choosePlace: 'Elige un lugar',
+  changePlace: '{{place}}. Cambiar de lugar',
+  useLocation: 'Usar mi ubicación',
+  locating: 'Buscándote…',
+  locationOff: 'Rimlight no tiene permiso para usar tu ubicación.',
+  noFix:
+    'No se ha encontrado tu posición. Comprueba que la ubicación está activada o busca un lugar.',
+  noPlace: {
+    title: '¿Dónde miramos?',
+    message: 'Elige un lugar para ver cuándo llega su mejor luz y cómo estará el cielo.',
+  },
+  pickDate: 'Elige una fecha',
+  backToToday: 'Ir a hoy',
+  previousDay: 'Día anterior',
+  nextDay: 'Día siguiente',
+  previousMonth: 'Mes anterior',
+  nextMonth: 'Mes siguiente',
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'No se han guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+  saveFailed: 'No se ha podido guardar el último cambio. Libera espacio en el teléfono y repítelo.',
+  crash: {
+    title: 'Algo ha salido mal',
+    message:
+      'Rimlight no ha podido mostrar esta pantalla. No se ha modificado nada de lo que guardaste.',
+  },
+}

@@ -1,0 +1,7 @@
+export default {
+  today: 'Hoy',
+  map: 'Mapa',
+  spots: 'Lugares',
+  alerts: 'Avisos',
+  journal: 'Diario',
+}

@@ -1,0 +1,42 @@
+export default {
+  back: 'Retour',
+  close: 'Fermer',
+  cancel: 'Annuler',
+  save: 'Enregistrer',
+  delete: 'Supprimer',
+  edit: 'Modifier',
+  undo: 'Rétablir',
+  retry: 'Réessayer',
+  openSettings: 'Ouvrir les réglages',
+  here: 'Ici',
+  searchPlace: 'Chercher un lieu',
+  choosePlace: 'Choisir un lieu',
+  changePlace: '{{place}}. Changer de lieu',
+  useLocation: 'Utiliser ma position',
+  locating: 'Localisation…',
+  locationOff: 'Rimlight n’a pas accès à votre position.',
+  noFix: 'Position introuvable. Vérifiez que la localisation est activée, ou cherchez un lieu.',
+  noPlace: {
+    title: 'Où regarder\u00a0?',
+    message: 'Choisissez un lieu pour voir quand vient sa belle lumière et ce que promet son ciel.',
+  },
+  pickDate: 'Choisir une date',
+  backToToday: 'Revenir à aujourd’hui',
+  previousDay: 'Jour précédent',
+  nextDay: 'Jour suivant',
+  previousMonth: 'Mois précédent',
+  nextMonth: 'Mois suivant',
+  discard: {
+    title: 'Abandonner les modifications\u00a0?',
+    message: 'Elles n’ont pas été enregistrées.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer',
+  },
+  saveFailed:
+    'Votre dernière modification n’a pas été enregistrée. Libérez de l’espace, puis refaites-la.',
+  crash: {
+    title: 'Un problème est survenu',
+    message:
+      'Rimlight n’a pas pu afficher cet écran. Vos données enregistrées n’ont pas été modifiées.',
+  },
+}
