@@ -1,0 +1,20 @@
+import { spawn } from 'node:child_process'
+import { cp } from 'node:fs/promises'
+import { createRequire } from 'node:module'
+
+const { resolve } = createRequire(import.meta.url)
+
+/** Starts Expo on the dev entry, and returns its process. */
+export async function startExpo({ port, env, stdio }) {
+  // The preview loads Skia from these two files.
+  for (const file of ['canvaskit.js', 'canvaskit.wasm']) {
+    await cp(resolve(`canvaskit-wasm/bin/full/${file}`), new URL(`public/${file}`, import.meta.url))
+  }
+
+  const command = [resolve('expo/bin/cli'), 'start', '--dev-client', '--port', port]
+  return spawn(process.execPath, command, {
+    cwd: import.meta.dirname,
+    env: { ...process.env, ...env },
+    stdio,
+  })
+}

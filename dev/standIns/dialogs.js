@@ -1,0 +1,3 @@
+export const dialogs = {
+  confirm: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
+}
