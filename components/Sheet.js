@@ -1,0 +1,73 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import { useEffect, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { BackHandler, Platform, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import RoundButton from './RoundButton'
+import Text from './Text'
+import { colors, spacing } from './theme'
+
+function Backdrop(props) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.65}
+      accessible={false}
+    />
+  )
+}
+
+/** Slides up when it is rendered. `onClose` should stop rendering it. */
+export default function Sheet({ title, onClose, children }) {
+  const { t } = useTranslation()
+  const insets = useSafeAreaInsets()
+  const modal = useRef(null)
+
+  useEffect(() => {
+    modal.current.present()
+  }, [])
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined
+
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose()
+      return true
+    })
+    return () => subscription.remove()
+  }, [onClose])
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      onDismiss={onClose}
+      // Otherwise VoiceOver reads the whole sheet as a single control.
+      accessible={false}
+      stackBehavior='push'
+      topInset={insets.top + spacing.gap}
+      keyboardBlurBehavior='restore'
+      backdropComponent={Backdrop}
+      backgroundStyle={{ backgroundColor: colors.panel, borderRadius: 28 }}
+      handleIndicatorStyle={{ backgroundColor: colors.selected }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
+        <View
+          className='gap-3 px-4'
+          style={{ paddingBottom: insets.bottom + spacing.page }}
+          aria-modal
+        >
+          <View className='flex-row items-center gap-3'>
+            <Text variant='heading' role='heading' className='flex-1 px-1'>
+              {title}
+            </Text>
+            <RoundButton icon='close' label={t('common.close')} onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  )
+}

@@ -1,0 +1,81 @@
+import { INNSBRUCK, LISBON, LONGYEARBYEN, TOKYO, TROMSO } from '../../fixtures/places.js'
+
+export default [
+  {
+    name: 'reads the evening ahead, a moment on the arc, a band and another date',
+    here: INNSBRUCK,
+    async walk({ page, t, tap, see, shot }) {
+      await see(t('sky.input.humidity'))
+      await shot('evening')
+
+      const chart = await page.getByRole('slider', { name: t('today.chart') }).boundingBox()
+      await page.mouse.move(chart.x + chart.width * 0.7, chart.y + 60)
+      await page.mouse.down()
+      await page.mouse.move(chart.x + chart.width * 0.5, chart.y + 60, { steps: 5 })
+      await see(t('sun.phase.day'))
+      await shot('drag')
+      await page.mouse.up()
+
+      await page.mouse.click(chart.x + chart.width * 0.79, chart.y + chart.height - 26)
+      await see(t('today.band.about.golden'))
+      await shot('band')
+      await tap(t('common.close'))
+
+      await tap(/23/)
+      await see(t('common.backToToday'))
+      await shot('calendar')
+      await tap(t('common.nextMonth'))
+      await tap(/ 28 /)
+      await see(t('sky.notYet'))
+      await shot('far-date')
+
+      await page.getByText(t('today.share')).scrollIntoViewIfNeeded()
+      await shot('bottom')
+    },
+  },
+  {
+    name: 'keeps its scores, marked "as of", when the backend is gone',
+    here: LISBON,
+    at: '2027-09-23T12:10:00+01:00',
+    timezone: 'Europe/Lisbon',
+    async walk({ page, api, t, tap, see, shot }) {
+      await see(t('sky.input.humidity'))
+      await page.route(`${api.url}/**`, (route) => route.abort())
+      await page.reload()
+      await see(t('format.asOf', { time: '12:1' }))
+      await shot('offline')
+
+      await tap(t('common.changePlace', { place: 'Lisbon' }))
+      await see(t('common.choosePlace'))
+      await shot('places')
+    },
+  },
+  {
+    name: 'shows Tokyo on its own clock from a phone in London',
+    here: TOKYO,
+    timezone: 'Europe/London',
+    async walk({ t, see, shot }) {
+      await see('UTC+9')
+      await see(t('sky.input.humidity'))
+      await shot('tokyo')
+    },
+  },
+  {
+    name: 'says when the polar night ends',
+    here: LONGYEARBYEN,
+    at: '2027-12-21T12:00:00+01:00',
+    async walk({ t, see, shot }) {
+      await see(t('sun.polar.night'))
+      await shot('polar-night')
+    },
+  },
+  {
+    name: 'is in golden hour under the midnight sun',
+    here: TROMSO,
+    at: '2027-06-21T00:30:00+02:00',
+    async walk({ t, see, shot }) {
+      await see(t('sun.polar.day'))
+      await shot('midnight-sun')
+    },
+  },
+]
