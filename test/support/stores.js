@@ -1,5 +1,6 @@
 import { SAVED_STORES } from '../../stores'
 import { useForecastRequests } from '../../stores/forecastRequests'
+import { journal } from '../../stores/journal'
 import { useLocating } from '../../stores/locating'
 import { useToast } from '../../stores/toast'
 
@@ -9,4 +10,5 @@ export async function reloadStores() {
     store.setState(store.getInitialState(), true)
   }
   await Promise.all(SAVED_STORES.map((store) => store.persist.rehydrate()))
+  await journal.reload()
 }
