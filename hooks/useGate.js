@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 
 import useIsPremium from './useIsPremium'
+import { isPremiumNow } from '../stores/entitlement'
 import { isUnlocked } from '../utils/premium/gates'
 
 /**
- * Guards a premium feature. `open(screen, params)` goes to a screen, by way of the Paywall if the
- * feature is locked. `count` is how many the user has, for a feature with a free allowance.
+ * Guards a premium feature. `open(screen, params)` goes to a screen and `run(action)` does something
+ * on this one, each by way of the Paywall if the feature is locked. `count` is how many the user
+ * has, for a feature with a free allowance.
  */
 export default function useGate(feature, count) {
   const navigation = useNavigation()
@@ -19,5 +21,18 @@ export default function useGate(feature, count) {
     else navigation.navigate(screen, params)
   }
 
-  return { isLocked, open, openPaywall }
+  function runOnceBought(action) {
+    const stopListening = navigation.addListener('focus', () => {
+      stopListening()
+      if (isPremiumNow()) action()
+    })
+    openPaywall()
+  }
+
+  function run(action) {
+    if (isLocked) runOnceBought(action)
+    else action()
+  }
+
+  return { isLocked, open, run, openPaywall }
 }

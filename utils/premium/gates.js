@@ -9,6 +9,8 @@ export const FREE_ALLOWANCE = {
   insights: 0,
 }
 
+export const GATED_FEATURES = Object.keys(FREE_ALLOWANCE)
+
 /** Whether the user may open a feature, or add one more to the `count` that they have. */
 export function isUnlocked(feature, { isPremium, count = 0 }) {
   return isPremium || count < FREE_ALLOWANCE[feature]

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next'
+
+import useServices from '../../hooks/useServices'
+import Button from '../Button'
+import Text from '../Text'
+import { colors } from '../theme'
+
+const TERMS_URL = 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/'
+
+/** The small print that the App Store asks of a subscription. */
+export default function Terms() {
+  const { t } = useTranslation()
+  const { links } = useServices()
+
+  return (
+    <>
+      <Text variant='caption' color={colors.muted} className='px-1'>
+        {t('premium.renewal')}
+      </Text>
+      <Button
+        kind='quiet'
+        role='link'
+        label={t('premium.terms')}
+        onPress={() => links.openUrl(TERMS_URL)}
+      />
+    </>
+  )
+}
