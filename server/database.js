@@ -22,3 +22,23 @@ export function migrate(databaseUrl) {
     log: () => {},
   })
 }
+
+/** Runs `work(client)`, and keeps all that it wrote or none. */
+export async function inTransaction(db, work) {
+  const client = await db.connect()
+  // A lost connection fails the next query. Unheard, its event would also end the process.
+  const ignore = () => {}
+  client.on('error', ignore)
+  try {
+    await client.query('begin')
+    const result = await work(client)
+    await client.query('commit')
+    return result
+  } catch (error) {
+    await client.query('rollback').catch(ignore)
+    throw error
+  } finally {
+    client.off('error', ignore)
+    client.release()
+  }
+}

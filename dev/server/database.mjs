@@ -13,18 +13,34 @@ export function urlOfDatabase(name) {
   return Object.assign(new URL(DATABASE_URL), { pathname: name }).href
 }
 
-/** Runs a statement in the server's maintenance database, where others are created and dropped. */
-export async function administer(statement, values) {
+async function connectAsAdministrator() {
   const client = new pg.Client(urlOfDatabase('postgres'))
   try {
     await client.connect()
+    return client
   } catch (error) {
     const { host } = new URL(DATABASE_URL)
     throw new Error(
       `Cannot use PostgreSQL at ${host} (${error.message || error.code}). Start it, or set DATABASE_URL.`
     )
   }
+}
+
+/** Runs a statement in the server's maintenance database, where others are created and dropped. */
+export async function administer(statement, values) {
+  const client = await connectAsAdministrator()
   return client.query(statement, values).finally(() => client.end())
+}
+
+/** Runs `work` once no other process is doing the same for the database `name`. */
+export async function takingTurns(name, work) {
+  const client = await connectAsAdministrator()
+  try {
+    await client.query('select pg_advisory_lock(hashtext($1))', [name])
+    return await work()
+  } finally {
+    await client.end()
+  }
 }
 
 /** Creates and migrates a database if need be, and loads the sample places into it once. */

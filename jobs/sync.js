@@ -1,0 +1,8 @@
+// UNBUILT
+export async function syncJournal() {}
+
+export function watchSync() {
+  return () => {}
+}
+
+export async function retrySync() {}
