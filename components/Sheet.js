@@ -21,7 +21,7 @@ function Backdrop(props) {
 }
 
 /** Slides up when it is rendered. `onClose` should stop rendering it. */
-export default function Sheet({ title, onClose, children }) {
+export default function Sheet({ title, onClose, children, ...props }) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const modal = useRef(null)
@@ -52,6 +52,7 @@ export default function Sheet({ title, onClose, children }) {
       backdropComponent={Backdrop}
       backgroundStyle={{ backgroundColor: colors.panel, borderRadius: 28 }}
       handleIndicatorStyle={{ backgroundColor: colors.selected }}
+      {...props}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
         <View
