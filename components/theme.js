@@ -1,6 +1,8 @@
 // Every colour, typeface and radius stands here once. Tailwind's config reads them, so each colour
 // is also a class: `bg-panel`, `text-muted`, `border-line`, `bg-band-golden`.
 
+import { BAND_COLORS, SCORE_COLORS } from '../utils/palette.js'
+
 export const colors = {
   ground: '#09090b',
   panel: '#18181b',
@@ -17,8 +19,8 @@ export const colors = {
   danger: '#f87171',
   sunlight: '#fde68a',
   ridge: '#1c1326',
-  band: { night: '#312e81', blue: '#3b82f6', golden: '#f59e0b', day: '#7dd3fc' },
-  score: { poor: '#a1a1aa', fair: '#7dd3fc', good: '#fbbf24', great: '#fb7185' },
+  band: BAND_COLORS,
+  score: SCORE_COLORS,
 }
 
 export const gradients = {

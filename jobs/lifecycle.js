@@ -4,6 +4,7 @@ import { refreshEntitlement, watchEntitlement } from './entitlement'
 import { publishGlance, watchGlance } from './glance'
 import { tendJournal, watchJournal } from './journal'
 import { locateHere, refreshAllPlaces, watchPlaces } from './places'
+import reportFailure from './reportFailure'
 import { syncJournal, watchSync } from './sync'
 import { setDevice } from '../stores/device'
 
@@ -14,8 +15,7 @@ const PUBLISHERS = [scheduleAlerts, publishGlance]
 
 // One job's failure must not keep the others from running.
 async function runTogether(jobs, services) {
-  const report = (error) => console.warn('A job failed', error)
-  await Promise.all(jobs.map((job) => job(services).catch(report)))
+  await Promise.all(jobs.map((job) => job(services).catch(reportFailure)))
 }
 
 /** Comes before any other job: with the stores unread, an empty rule list would cancel every alert. */

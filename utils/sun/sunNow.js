@@ -5,6 +5,8 @@ import { addDays, datesFrom } from '../time/dates.js'
 import { HOUR_MS, roundToMinute } from '../time/units.js'
 import { dateAt } from '../time/zones.js'
 
+const DAYS_IN_YEAR = 366
+
 /**
  * Where the day stands: the place's `date`, the `band` that holds now, and the `next` crossing.
  * `next.until` is the change of phase after it. `next` is null deep in polar day or night.
@@ -25,13 +27,17 @@ function outingsOf({ date, sunrise, sunset, goldenEndAM, blueEndPM, solarNoon })
   ].filter(Boolean)
 }
 
+/** The mornings and evenings of a date and of the days on either side, in order. */
+export function outingsAround(place, date) {
+  return datesFrom(addDays(date, -1), 3).flatMap((each) => outingsOf(solarDay(place, each)))
+}
+
 /**
  * The morning or evening to talk about: the first whose light is not over, as
  * `{ date, side, until }`. Null when the sun neither rises nor sets today or tomorrow.
  */
 export function nextOuting(place, now, sides = ['am', 'pm']) {
-  const yesterday = addDays(dateAt(now, place.timezone), -1)
-  const outings = datesFrom(yesterday, 3).flatMap((date) => outingsOf(solarDay(place, date)))
+  const outings = outingsAround(place, dateAt(now, place.timezone))
   return outings.find(({ side, until }) => sides.includes(side) && until > now) ?? null
 }
 
@@ -40,4 +46,22 @@ export function polarEnd(place, { date, polar }) {
   let day = solarDay(place, addDays(date, 1))
   while (!day.sunrise && !day.sunset) day = solarDay(place, addDays(day.date, 1))
   return { event: polar === 'night' ? 'sunrise' : 'sunset', date: day.date }
+}
+
+/** The date whose 'sunrise' or 'sunset' comes next. Only at a pole can a year pass without one. */
+export function nextDateWith(event, place, now) {
+  const today = dateAt(now, place.timezone)
+  for (let days = -1; days <= DAYS_IN_YEAR; days++) {
+    const day = solarDay(place, addDays(today, days))
+    if (day[event] && roundToMinute(day[event]) > now) return day.date
+  }
+  return null
+}
+
+/** The golden band that holds now or comes next, today or tomorrow. Null if there is none. */
+export function nextGoldenBand(place, now) {
+  const bands = datesFrom(dateAt(now, place.timezone), 2).flatMap(
+    (date) => timeline(place, date).bands
+  )
+  return bands.find((band) => band.phase === 'golden' && band.until > now) ?? null
 }

@@ -61,9 +61,7 @@ function firstSight({ from, direction, clearanceAt, approachDegPerMs }) {
   return null
 }
 
-/** A time is null if the sun is never seen, or is still in view at that end of the day. */
-export function visibleTimes(place, date, horizon) {
-  const { solarNoon } = solarDay(place, date)
+function searchDay(place, { solarNoon }, horizon) {
   const dayStart = solarNoon - DAY_MS / 2
   const dayEnd = solarNoon + DAY_MS / 2
   const search = {
@@ -78,4 +76,16 @@ export function visibleTimes(place, date, horizon) {
     visibleSunset: last === dayEnd ? null : last,
     isEverSeen: first !== null,
   }
+}
+
+// Kept for as long as solarDay keeps the day.
+const searchedDays = new WeakMap()
+
+/** A time is null if the sun is never seen, or is still in view at that end of the day. */
+export function visibleTimes(place, date, horizon) {
+  const day = solarDay(place, date)
+  if (searchedDays.get(day)?.horizon !== horizon) {
+    searchedDays.set(day, { horizon, times: searchDay(place, day, horizon) })
+  }
+  return searchedDays.get(day).times
 }

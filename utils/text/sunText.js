@@ -47,9 +47,15 @@ export function headline(place, now, format) {
   const { phase } = sun.band
   if (sun.next) {
     const title = format.t(`sun.countdown.${sun.next.kind}`)
-    return { phase, title, target: sun.next.at, detail: headlineDetail(place, sun, format) }
+    return {
+      phase,
+      kind: sun.next.kind,
+      title,
+      target: sun.next.at,
+      detail: headlineDetail(place, sun, format),
+    }
   }
   const day = solarDay(place, sun.date)
   const title = format.t(`sun.polar.${day.polar}`)
-  return { phase, title, target: null, detail: polarEndText(place, day, format) }
+  return { phase, kind: null, title, target: null, detail: polarEndText(place, day, format) }
 }
