@@ -5,6 +5,7 @@ import { MINUTE_MS } from '@rimlight/utils/time/units.js'
 import Fastify from 'fastify'
 
 import aboutRoutes from './about/routes.js'
+import accountRoutes from './auth/accountRoutes.js'
 import authRoutes from './auth/routes.js'
 import correctionRoutes from './corrections/routes.js'
 import { replyToError, replyToUnknownRoute } from './errors.js'
@@ -23,6 +24,7 @@ const ROUTES = [
   streetRoutes,
   correctionRoutes,
   authRoutes,
+  accountRoutes,
   journalRoutes,
   aboutRoutes,
 ]
