@@ -1,4 +1,41 @@
 export default {
-  saved: '{{name}} ya está en tus Lugares.',
+  add: 'Nuevo Lugar',
+  edit: 'Editar Lugar',
+  editList: 'Editar Lugares',
+  done: 'Listo',
+  editNamed: 'Editar {{name}}',
+  deleteNamed: 'Eliminar {{name}}',
+  opensToday: 'Muestra este Lugar en Hoy',
+  sortBy: 'Ordenar por',
+  order: { sky: 'Mejor cielo', distance: 'Cercanía', name: 'Nombre' },
+  bestTonight: 'El mejor cerca hoy',
+  bestTomorrow: 'El mejor cerca mañana',
+  empty: {
+    title: 'Guarda tus sitios favoritos',
+    message:
+      'Toca la estrella de un sitio, en la búsqueda o en el mapa, para ver cuál tendrá el mejor cielo esta tarde.',
+  },
+  saved: 'Lugar guardado: {{name}}.',
   full: 'Tienes {{most}} Lugares, el máximo que guarda Rimlight. Elimina uno para añadir otro.',
+  deleted: 'Lugar eliminado: {{name}}.',
+  deletedWithAlerts_one: 'Lugar eliminado: {{name}}. Su alerta se ha desactivado.',
+  deletedWithAlerts_other: 'Lugar eliminado: {{name}}. Sus {{count}} alertas se han desactivado.',
+  form: { name: 'Nombre', note: 'Nota', lat: 'Latitud', lon: 'Longitud' },
+  example: {
+    name: 'Orilla norte',
+    note: 'Dónde aparcar, qué objetivo llevar…',
+    lat: '40,417',
+    lon: '−3,704',
+  },
+  pasteHint:
+    'Puedes pegar las dos coordenadas, o el enlace de un mapa, en cualquiera de los campos.',
+  problem: {
+    noName: 'Ponle un nombre al Lugar.',
+    tooLong: 'Usa {{most}} caracteres como máximo.',
+    latUnreadable: 'Escribe una latitud como 40,417 o 40°25′01″N.',
+    lonUnreadable: 'Escribe una longitud como −3,704 o 3°42′14″O.',
+    latRange: 'La latitud debe estar entre −90 y 90.',
+    lonRange: 'La longitud debe estar entre −180 y 180.',
+    taken: 'Otro Lugar ya tiene estas coordenadas.',
+  },
 }

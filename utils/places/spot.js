@@ -10,3 +10,8 @@ export function spotAt(spots, position) {
   const key = positionKey(position)
   return spots.find((spot) => positionKey(spot) === key) ?? null
 }
+
+/** The place that a Spot stands for, less what makes it a saved one. */
+export function placeOfSpot({ name, lat, lon, timezone, needsTown }) {
+  return { id: positionKey({ lat, lon }), name, lat, lon, timezone, needsTown }
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next'
+
+import Icon from '../Icon'
+import Text from '../Text'
+import { colors } from '../theme'
+import Touchable from '../Touchable'
+
+/** Looks like the search field that it leads to. */
+export default function SearchLink({ onPress }) {
+  const { t } = useTranslation()
+
+  return (
+    <Touchable
+      className='min-h-11 flex-row items-center gap-2 rounded-control bg-raised px-3'
+      onPress={onPress}
+    >
+      <Icon name='search' size={18} color={colors.muted} />
+      <Text color={colors.muted} numberOfLines={1} className='flex-1'>
+        {t('search.prompt')}
+      </Text>
+    </Touchable>
+  )
+}

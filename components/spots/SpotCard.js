@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next'
+
+import SpotSummary from './SpotSummary'
+import SpotSunset from './SpotSunset'
+import SwipeToDelete from './SwipeToDelete'
+import useOpenToday from '../../hooks/useOpenToday'
+import GradientFill from '../GradientFill'
+import Panel from '../Panel'
+import skyLook from '../sky/skyLook'
+import { faded } from '../theme'
+
+const TOP_LEFT = { x: 0, y: 0 }
+const BOTTOM_MIDDLE = { x: 0.75, y: 1 }
+
+/** A row of the Spots list. A tap opens the Spot on Today. */
+export default function SpotCard({ row, isBest, onEdit, onDelete }) {
+  const { t } = useTranslation()
+  const openToday = useOpenToday()
+  const { site, sunset, isTomorrow, awayM } = row
+  const { color } = skyLook(sunset.sky)
+  const bestMark = isTomorrow ? t('spots.bestTomorrow') : t('spots.bestTonight')
+
+  return (
+    <SwipeToDelete onDelete={onDelete}>
+      <Panel
+        className='min-h-[88px] flex-row items-center gap-3 p-3.5'
+        style={isBest && { borderColor: faded(color, 0.45) }}
+        accessibilityHint={t('spots.opensToday')}
+        onPress={() => openToday({ place: site.place })}
+        onLongPress={onEdit}
+      >
+        {isBest && (
+          <GradientFill
+            colors={[faded(color, 0.16), faded(color, 0)]}
+            start={TOP_LEFT}
+            end={BOTTOM_MIDDLE}
+          />
+        )}
+        <SpotSummary site={site} sky={sunset.sky} awayM={awayM} mark={isBest && bestMark} />
+        <SpotSunset site={site} sunset={sunset} isTomorrow={isTomorrow} />
+      </Panel>
+    </SwipeToDelete>
+  )
+}

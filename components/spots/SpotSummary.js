@@ -1,0 +1,35 @@
+import { View } from 'react-native'
+
+import useFormat from '../../hooks/useFormat'
+import { placeName } from '../../utils/places/place'
+import { spotDetail } from '../../utils/places/placeText'
+import AsOf from '../sky/AsOf'
+import ScoreRing from '../sky/ScoreRing'
+import skyLook from '../sky/skyLook'
+import Text from '../Text'
+import { colors } from '../theme'
+
+/** The start of a Spot's row: its score, and its name under an optional `mark`. */
+export default function SpotSummary({ site, sky, awayM, mark }) {
+  const format = useFormat()
+
+  return (
+    <>
+      <ScoreRing sky={sky} />
+      <View className='flex-1'>
+        {mark && (
+          <Text variant='label' color={skyLook(sky).color}>
+            {mark}
+          </Text>
+        )}
+        <Text variant='heading' numberOfLines={2}>
+          {placeName(site.place)}
+        </Text>
+        <Text variant='caption' color={colors.muted} numberOfLines={2}>
+          {spotDetail(site.place, awayM, format)}
+        </Text>
+        {sky && <AsOf site={site} />}
+      </View>
+    </>
+  )
+}

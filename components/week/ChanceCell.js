@@ -1,0 +1,57 @@
+import { useWindowDimensions, View } from 'react-native'
+
+import bestLook from './bestLook'
+import ChanceRing from './ChanceRing'
+import useFormat from '../../hooks/useFormat'
+import { missingEventText } from '../../utils/text/sunText'
+import { chanceLabel, chanceTime } from '../../utils/week/weekText'
+import Skeleton from '../Skeleton'
+import skyLook from '../sky/skyLook'
+import Text from '../Text'
+import { colors } from '../theme'
+
+// Under this width, two rings and two 12-hour times do not fit a row at their full size.
+const NARROW_SCREEN_PX = 375
+
+/** One sunrise or sunset in the week's table. */
+export default function ChanceCell({ chance, isBest, isLoading }) {
+  const format = useFormat()
+  const { width, fontScale } = useWindowDimensions()
+  const isNarrow = width / fontScale < NARROW_SCREEN_PX
+
+  if (!chance.at) {
+    return (
+      <View className='min-h-14 flex-1 justify-center px-2'>
+        <Text variant='caption' color={colors.muted}>
+          {missingEventText(chance, format)}
+        </Text>
+      </View>
+    )
+  }
+
+  return (
+    <View
+      className={`min-h-14 flex-1 flex-row items-center rounded-control border py-1 pl-1.5 ${isNarrow ? 'gap-1.5' : 'gap-2'}`}
+      style={bestLook(chance.sky, isBest)}
+    >
+      <ChanceRing chance={chance} size={isNarrow ? 34 : 40} />
+      <View className='flex-1'>
+        <Text
+          variant={isNarrow ? 'strong' : 'heading'}
+          color={chance.isOver ? colors.muted : colors.ink}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {chanceTime(chance, format)}
+        </Text>
+        {isLoading ? (
+          <Skeleton className='mt-1.5 h-2.5 w-10' />
+        ) : (
+          <Text variant='tag' color={chance.isOver ? colors.muted : skyLook(chance.sky).color}>
+            {chanceLabel(chance, isBest, format)}
+          </Text>
+        )}
+      </View>
+    </View>
+  )
+}

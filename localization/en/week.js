@@ -1,0 +1,17 @@
+export default {
+  title: 'Week',
+  thisWeek: 'This week',
+  findBest: 'Find the best evening',
+  seeAll: 'See the next seven days',
+  bestIs: 'Best evening is {{day}}',
+  bestIsTonight: 'Best evening is tonight',
+  show: 'Show',
+  views: { place: 'This place', spots: 'All Spots' },
+  compare: 'Compare',
+  sides: { am: 'Mornings', pm: 'Evenings' },
+  best: { am: 'Best morning', pm: 'Best evening' },
+  noBest: 'None has a score',
+  bestMark: 'Best',
+  over: 'Over',
+  today: 'Today',
+}

@@ -1,0 +1,17 @@
+export default {
+  title: 'Semana',
+  thisWeek: 'Esta semana',
+  findBest: 'Encuentra la mejor tarde',
+  seeAll: 'Mira los próximos siete días',
+  bestIs: 'Mejor tarde: {{day}}',
+  bestIsTonight: 'La mejor tarde es la de hoy',
+  show: 'Mostrar',
+  views: { place: 'Este sitio', spots: 'Tus Lugares' },
+  compare: 'Comparar',
+  sides: { am: 'Mañanas', pm: 'Tardes' },
+  best: { am: 'Mejor mañana', pm: 'Mejor tarde' },
+  noBest: 'Sin puntuación',
+  bestMark: 'El mejor',
+  over: 'Ya pasó',
+  today: 'Hoy',
+}

@@ -1,0 +1,17 @@
+export default {
+  title: 'Semaine',
+  thisWeek: 'Cette semaine',
+  findBest: 'Trouver le meilleur soir',
+  seeAll: 'Voir les sept prochains jours',
+  bestIs: 'Meilleur soir\u00a0: {{day}}',
+  bestIsTonight: 'Le meilleur soir, c’est ce soir',
+  show: 'Afficher',
+  views: { place: 'Ce lieu', spots: 'Tous les Spots' },
+  compare: 'Comparer',
+  sides: { am: 'Matins', pm: 'Soirs' },
+  best: { am: 'Meilleur matin', pm: 'Meilleur soir' },
+  noBest: 'Aucune note',
+  bestMark: 'Meilleur',
+  over: 'Passé',
+  today: 'Auj.',
+}

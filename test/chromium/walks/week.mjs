@@ -1,0 +1,40 @@
+import { INNSBRUCK, TROMSO } from '../../fixtures/places.js'
+import { FIVE_SPOTS } from '../../fixtures/spots.js'
+
+export default [
+  {
+    name: 'finds the best day at one place, then across all Spots',
+    here: INNSBRUCK,
+    spots: FIVE_SPOTS,
+    isPremium: true,
+    async walk({ page, t, tap, see, shot }) {
+      await page.getByText(t('week.thisWeek')).click()
+      await see(t('week.best.am'))
+      await shot('place')
+
+      await tap(t('week.views.spots'), 'radio')
+      await see('Uttakleiv')
+      await shot('spots')
+
+      await tap(/^Eibsee, .* 27 /)
+      await page.getByLabel(t('common.changePlace', { place: 'Eibsee' })).waitFor()
+    },
+  },
+  {
+    name: 'runs into the midnight sun on an old forecast and a 12-hour clock',
+    at: '2027-05-14T12:00:00+02:00',
+    timezone: 'Europe/London',
+    here: TROMSO,
+    isPremium: true,
+    saved: { 'rimlight.settings': { version: 1, state: { isOnboarded: true, clock24: false } } },
+    async walk({ page, api, t, see, shot }) {
+      await see(t('sky.input.humidity'))
+      await page.route(`${api.url}/**`, (route) => route.abort())
+      await page.reload()
+      await page.getByText(t('week.thisWeek')).click()
+      await see(t('week.best.am'))
+      await see(t('format.asOf', { time: '12:0' }))
+      await shot('midnight-sun')
+    },
+  },
+]

@@ -1,0 +1,52 @@
+// A chance is one sunrise or sunset of the week: a sun event with its `place` and `isOver`.
+
+import { compareSkies } from '../sky/verdict.js'
+import { sunEvent } from '../sun/sunEvent.js'
+import { nextOuting } from '../sun/sunNow.js'
+import { datesFrom } from '../time/dates.js'
+
+export function weekDates(today) {
+  return datesFrom(today, 7)
+}
+
+function chancesOf(site, dates, side, now) {
+  const next = nextOuting(site.place, now, [side])
+
+  return dates.map((date) => {
+    const event = sunEvent(site, date, side)
+    // The good light outlasts the event itself.
+    const isOver = event.at !== null && event.at < now && date !== next?.date
+    return { ...event, place: site.place, isOver }
+  })
+}
+
+/** A site's seven mornings (`am`) and seven evenings (`pm`), starting `today`. */
+export function weekAt(site, today, now) {
+  const dates = weekDates(today)
+  return { site, am: chancesOf(site, dates, 'am', now), pm: chancesOf(site, dates, 'pm', now) }
+}
+
+function bestChance(chances) {
+  const open = chances.filter(({ sky, isOver }) => sky && !isOver)
+  if (open.length === 0) return null
+
+  // Of two equal skies the sooner wins, since its forecast is the surer.
+  const compare = (a, b) => compareSkies(a.sky, b.sky) || a.at - b.at
+  return open.reduce((best, chance) => (compare(chance, best) < 0 ? chance : best))
+}
+
+/** The best morning and evening still to come in any of these weeks. Null where none has a score. */
+export function bestOf(weeks) {
+  return {
+    am: bestChance(weeks.flatMap((week) => week.am)),
+    pm: bestChance(weeks.flatMap((week) => week.pm)),
+  }
+}
+
+/** The weeks in the order of their best morning ('am') or evening ('pm'). */
+export function bestFirst(weeks, side) {
+  return weeks
+    .map((week) => ({ week, sky: bestChance(week[side])?.sky }))
+    .sort((a, b) => compareSkies(a.sky, b.sky))
+    .map(({ week }) => week)
+}
