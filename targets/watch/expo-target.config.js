@@ -1,0 +1,9 @@
+const appGroupOf = require('../../plugins/apple/appGroupOf')
+
+module.exports = (config) => ({
+  type: 'watch',
+  name: 'RimlightWatch',
+  displayName: config.name,
+  icon: '../../assets/icon.png',
+  entitlements: appGroupOf(config),
+})
