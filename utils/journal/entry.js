@@ -2,6 +2,7 @@
 //
 //   id, photoId   UUIDs. A replaced photo gets a new `photoId`, and so a new file.
 //   takenAt       epoch milliseconds
+//   date          the place's calendar day then. It is kept because zone sums are slow on Hermes.
 //   place         its own copy of `{ name, lat, lon, timezone }`; `name` may be null
 //   placeId       the Spot that the place was copied from, or null
 //   rating, note
@@ -20,6 +21,7 @@ import { SECOND_MS } from '../time/units.js'
 
 export const LOWEST_RATING = 1
 export const HIGHEST_RATING = 5
+export const RATINGS = Array.from({ length: HIGHEST_RATING }, (_, index) => LOWEST_RATING + index)
 export const MOST_NOTE_CHARACTERS = 500
 export const MOST_PHOTO_MEGABYTES = 25
 export const MOST_PHOTO_BYTES = MOST_PHOTO_MEGABYTES * 1024 * 1024
