@@ -1,0 +1,33 @@
+export default {
+  drawing: 'Map around {{place}}',
+  recentre: 'Centre on the pin',
+  saveSpot: 'Save as a Spot',
+  isSpot: 'Saved as a Spot',
+  hint: 'Tap a landmark to line the sun up with it. Hold to move the pin.',
+  offline: 'Offline: no street detail',
+  shadowMap: 'Shadow Map',
+  sunPath: 'AR Sun Path',
+  sunPathShort: 'AR',
+  needsPremium: 'Needs Premium',
+  date: 'Date',
+  sunNow: 'Sun now',
+  sun: 'Sun',
+  finder: {
+    title: 'Line up the sun',
+    direction: '{{bearing}} · {{distance}} away',
+    standHere: 'Move the pin here',
+    at: {
+      sunrise: 'Sunrise {{time}}',
+      sunset: 'Sunset {{time}}',
+    },
+    run: 'close {{first}} – {{last}}',
+    openDate: 'Opens this date in Today',
+    never: 'The sun never rises or sets in this direction.',
+    range: {
+      sunrise: 'From the pin, it rises between {{from}} and {{to}}.',
+      sunset: 'From the pin, it sets between {{from}} and {{to}}.',
+    },
+    onSkyline: 'On the real skyline, hills included',
+    onLevel: 'On a level horizon: no hills are known here',
+  },
+}

@@ -1,0 +1,33 @@
+export default {
+  drawing: 'Mapa de los alrededores de {{place}}',
+  recentre: 'Centrar en el marcador',
+  saveSpot: 'Guardar como Lugar',
+  isSpot: 'Guardado como Lugar',
+  hint: 'Toca un punto para alinear el sol con él. Mantén pulsado para mover el marcador.',
+  offline: 'Sin conexión: faltan las calles',
+  shadowMap: 'Mapa de sombras',
+  sunPath: 'Trayectoria solar en RA',
+  sunPathShort: 'RA',
+  needsPremium: 'Requiere Premium',
+  date: 'Fecha',
+  sunNow: 'Ahora',
+  sun: 'Sol',
+  finder: {
+    title: 'Alinear el sol',
+    direction: '{{bearing}} · a {{distance}}',
+    standHere: 'Mover el marcador aquí',
+    at: {
+      sunrise: 'Salida {{time}}',
+      sunset: 'Puesta {{time}}',
+    },
+    run: 'cerca {{first}} – {{last}}',
+    openDate: 'Abre esta fecha en Hoy',
+    never: 'El sol nunca sale ni se pone en esta dirección.',
+    range: {
+      sunrise: 'Desde el marcador, sale entre {{from}} y {{to}}.',
+      sunset: 'Desde el marcador, se pone entre {{from}} y {{to}}.',
+    },
+    onSkyline: 'Sobre el horizonte real, con sus montes',
+    onLevel: 'Sobre un horizonte llano: sin datos de relieve',
+  },
+}

@@ -1,0 +1,10 @@
+export default {
+  time: 'Hora del día',
+  play: 'Reproducir el día',
+  pause: 'Pausa',
+  loading: 'Cargando edificios…',
+  failed: 'No se han podido cargar los edificios.',
+  noData: 'Aquí no hay datos de edificios',
+  someHeights: 'Se conoce la altura del {{percent}} de los edificios. El resto queda plano.',
+  behindHills: 'En el marcador, el sol está tras los montes.',
+}

@@ -1,0 +1,33 @@
+export default {
+  drawing: 'Carte des environs : {{place}}',
+  recentre: 'Centrer sur l’épingle',
+  saveSpot: 'Enregistrer comme Spot',
+  isSpot: 'Enregistré comme Spot',
+  hint: 'Touchez un repère pour y aligner le soleil. Un appui long déplace l’épingle.',
+  offline: 'Hors ligne : sans les rues',
+  shadowMap: 'Carte des ombres',
+  sunPath: 'Course du soleil en RA',
+  sunPathShort: 'RA',
+  needsPremium: 'Nécessite Premium',
+  date: 'Date',
+  sunNow: 'Actuel',
+  sun: 'Soleil',
+  finder: {
+    title: 'Aligner le soleil',
+    direction: '{{bearing}} · à {{distance}}',
+    standHere: 'Placer l’épingle ici',
+    at: {
+      sunrise: 'Lever {{time}}',
+      sunset: 'Coucher {{time}}',
+    },
+    run: 'proche {{first}} – {{last}}',
+    openDate: 'Ouvre cette date dans Aujourd’hui',
+    never: 'Le soleil ne se lève ni ne se couche jamais dans cette direction.',
+    range: {
+      sunrise: 'Vu de l’épingle, il se lève entre {{from}} et {{to}}.',
+      sunset: 'Vu de l’épingle, il se couche entre {{from}} et {{to}}.',
+    },
+    onSkyline: 'Sur l’horizon réel, relief compris',
+    onLevel: 'Sur un horizon plat : relief inconnu ici',
+  },
+}

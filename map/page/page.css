@@ -1,0 +1,131 @@
+@import 'maplibre-gl/dist/maplibre-gl.css';
+
+/* The colour variables are the app's own, which index.js sets. */
+
+@font-face {
+  font-family: Outfit;
+  src: url('@expo-google-fonts/outfit/500Medium/Outfit_500Medium.ttf');
+}
+
+html {
+  color-scheme: dark;
+  -webkit-tap-highlight-color: transparent;
+  -webkit-touch-callout: none;
+  -webkit-user-select: none;
+  user-select: none;
+}
+
+#map {
+  position: fixed;
+  inset: 0;
+  background: var(--ground);
+}
+
+.dial {
+  /* Leaves room for a label on either side, and for the app's controls above and below. */
+  --radius: min(50vw - 82px, 15vh);
+  width: calc(2 * var(--radius));
+  height: calc(2 * var(--radius));
+  pointer-events: none;
+}
+
+.dial svg {
+  overflow: visible;
+}
+
+.dial stop {
+  stop-color: var(--action);
+}
+
+.sky {
+  fill: var(--ground);
+  fill-opacity: 0.12;
+  stroke: var(--ink);
+  stroke-opacity: 0.4;
+}
+
+.ticks {
+  fill: none;
+  stroke: var(--ink);
+  stroke-opacity: 0.5;
+  stroke-width: 5;
+  stroke-dasharray: 0.5 14.5;
+  stroke-dashoffset: 0.25;
+}
+
+.north,
+.disc {
+  fill: var(--ink);
+}
+
+.daylight {
+  fill: var(--action);
+  fill-opacity: 0.14;
+}
+
+.arc {
+  fill: none;
+  stroke: var(--sunlight);
+  stroke-width: 1.8;
+  stroke-linecap: round;
+}
+
+.sun.down circle {
+  fill: none;
+}
+
+.sun.down .disc {
+  fill: var(--ground);
+  stroke: var(--muted);
+  stroke-width: 1.5;
+}
+
+.pin,
+.labels > * {
+  position: absolute;
+  top: 50%;
+  left: 50%;
+}
+
+.pin {
+  width: 12px;
+  height: 12px;
+  margin: -9px;
+  border: 3px solid var(--ink);
+  border-radius: 50%;
+  background: var(--ground);
+  box-shadow: 0 0 0 5px var(--frost);
+  pointer-events: auto;
+}
+
+.outside-rim {
+  padding: 4px 8px;
+  border: 1px solid var(--frost);
+  border-radius: 12px;
+  background: var(--ground);
+  font:
+    11px/14px Outfit,
+    sans-serif;
+  text-align: center;
+  white-space: pre;
+  transform: translate(-50%, -50%) rotate(var(--azimuth)) translateY(calc(-40px - var(--radius)))
+    rotate(calc(-1 * var(--azimuth)));
+}
+
+.outside-rim::first-line {
+  color: var(--ink);
+  font-size: 14px;
+  line-height: 17px;
+}
+
+.along-line {
+  padding: 0 5px;
+  border-radius: 8px;
+  background: var(--ground);
+  font:
+    11px/16px Outfit,
+    sans-serif;
+  white-space: pre;
+  transform: translate(-50%, -50%) rotate(var(--azimuth)) translateY(-58px) rotate(var(--upright))
+    translateY(12px);
+}

@@ -1,0 +1,109 @@
+import { asSpot, INNSBRUCK, LISBON, SAN_FRANCISCO, TROMSO } from '../../fixtures/places.js'
+
+const IN_SAN_FRANCISCO = {
+  here: SAN_FRANCISCO,
+  at: '2027-09-23T16:20:00-07:00',
+  timezone: 'America/Los_Angeles',
+  path: '/map',
+}
+const BUENA_VISTA = asSpot(SAN_FRANCISCO, { name: 'Buena Vista', lat: 37.7688, lon: -122.4462 })
+
+/** Waits until the map in front has drawn something in one of its layers. */
+async function seeLayer(page, layer) {
+  const frame = await (await page.locator('iframe').last().elementHandle()).contentFrame()
+  await frame.waitForFunction(
+    (id) =>
+      window.rimlightMap?.getLayer(id) &&
+      window.rimlightMap.loaded() &&
+      window.rimlightMap.queryRenderedFeatures({ layers: [id] }).length > 0,
+    layer,
+    { polling: 250 }
+  )
+}
+
+async function slideTo(page, name, share) {
+  const slider = await page.getByRole('slider', { name, exact: true }).boundingBox()
+  await page.mouse.click(slider.x + 10 + (slider.width - 20) * share, slider.y + 22)
+}
+
+async function clickBesidePin(page, [right, down], options) {
+  const pin = await page.frameLocator('iframe').locator('.pin').boundingBox()
+  await page.mouse.click(pin.x + pin.width / 2 + right, pin.y + pin.height / 2 + down, options)
+}
+
+export default [
+  {
+    name: 'slides through the year, lines the sun up with a landmark and moves the pin',
+    ...IN_SAN_FRANCISCO,
+    spots: [BUENA_VISTA],
+    async walk({ page, t, tap, see, shot }) {
+      await seeLayer(page, 'minor_road')
+      await shot('streets')
+
+      await clickBesidePin(page, [-10, 60])
+      await see(t('map.finder.never'))
+      await shot('finder-never')
+      await clickBesidePin(page, [-130, -45])
+      await see('2028')
+      await shot('finder')
+
+      await tap(t('map.finder.standHere'))
+      await slideTo(page, t('map.date'), 0.8)
+      await shot('june')
+
+      await clickBesidePin(page, [40, -40], { button: 'right' })
+      await tap(t('map.saveSpot'))
+      await page.getByRole('img', { name: t('map.isSpot') }).waitFor()
+    },
+  },
+  {
+    name: 'buys Premium and lands on the shadows of San Francisco',
+    ...IN_SAN_FRANCISCO,
+    async walk({ page, t, tap, see, shot }) {
+      await tap(t('map.shadowMap'))
+      await tap(t('premium.buy'))
+      await see(t('sun.phase.day'))
+      await seeLayer(page, 'raised-buildings')
+      await shot('shadows-day')
+
+      await slideTo(page, t('shadows.time'), 0.773)
+      await see(t('sun.phase.golden'))
+      await shot('shadows-golden')
+      await slideTo(page, t('shadows.time'), 0.812)
+      await see(t('sun.phase.blue'))
+      await shot('shadows-blue')
+    },
+  },
+  {
+    name: 'draws the bundled world when the backend is gone',
+    here: LISBON,
+    isPremium: true,
+    async walk({ page, api, t, tap, see, shot }) {
+      await page.route(`${api.url}/**`, (route) => route.abort())
+      await tap(t('tabs.map'), 'tab')
+      await seeLayer(page, 'towns')
+      await see(t('map.offline'))
+      await shot('offline')
+
+      await tap(t('map.shadowMap'))
+      await see(t('shadows.failed'))
+      await shot('shadows-failed')
+      await page.unrouteAll()
+      await tap(t('common.retry'))
+      await see(t('shadows.noData'))
+      await shot('shadows-no-data')
+    },
+  },
+  {
+    name: 'goes all the way round under the midnight sun',
+    here: TROMSO,
+    spots: [asSpot(INNSBRUCK)],
+    at: '2027-06-21T00:30:00+02:00',
+    path: '/map',
+    async walk({ page, t, see, shot }) {
+      await seeLayer(page, 'land')
+      await see(t('sun.polar.day'))
+      await shot('midnight-sun')
+    },
+  },
+]
