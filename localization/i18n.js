@@ -20,13 +20,20 @@ i18n.init({
   interpolation: { escapeValue: false },
 })
 
+// The glance asks for the same few plain texts thousands of times.
+function translatorFor(language) {
+  const translate = i18n.getFixedT(language)
+  const plainTexts = {}
+  return (key, slots) => (slots ? translate(key, slots) : (plainTexts[key] ??= translate(key)))
+}
+
 const formats = new Map()
 
 /** The same preferences give the same object, so a format can be a dependency of a memo. */
 export function formatFor({ language, clock24, units }) {
   const key = `${language} ${clock24} ${units}`
   if (!formats.has(key)) {
-    formats.set(key, createFormat({ t: i18n.getFixedT(language), language, clock24, units }))
+    formats.set(key, createFormat({ t: translatorFor(language), language, clock24, units }))
   }
   return formats.get(key)
 }

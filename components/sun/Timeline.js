@@ -1,7 +1,6 @@
 import { View } from 'react-native'
 
 import { shareOf } from '../../utils/numbers'
-import { MINUTE_MS } from '../../utils/time/units'
 import { colors } from '../theme'
 
 /** A clock day's bands, as `timeline` gives them, with a needle at the instant `at`. */
@@ -10,10 +9,7 @@ export default function Timeline({ day, at, height = 14 }) {
     <View className='justify-center' style={{ height: height + 8 }}>
       <View className='flex-row overflow-hidden rounded-full' style={{ height }}>
         {day.bands.map(({ phase, from, until }) => (
-          <View
-            key={from}
-            style={{ flex: (until - from) / MINUTE_MS, backgroundColor: colors.band[phase] }}
-          />
+          <View key={from} style={{ flex: until - from, backgroundColor: colors.band[phase] }} />
         ))}
       </View>
       {Boolean(at) && (

@@ -36,7 +36,7 @@ export default function PlaceDay({ place, pickedDate, onPickDate }) {
         }
       >
         <SkyHero site={site} date={date} isToday={date === today} onOpenBand={setOpenBand}>
-          <TodayHeader place={place} date={date} />
+          <TodayHeader site={site} date={date} isToday={date === today} />
           <DateStepper
             date={date}
             today={today}
@@ -47,7 +47,7 @@ export default function PlaceDay({ place, pickedDate, onPickDate }) {
           <DayPanels site={site} date={date} today={today} />
           <WeekRow site={site} today={today} />
           <LightList place={place} date={date} onOpenBand={setOpenBand} />
-          <MoreRows date={date} />
+          <MoreRows place={place} date={date} />
         </View>
       </ScrollView>
       {isScrolled && (

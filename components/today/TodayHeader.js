@@ -6,8 +6,10 @@ import PlaceChip from '../places/PlaceChip'
 import ZoneTag from '../places/ZoneTag'
 import { colors } from '../theme'
 import SettingsButton from './SettingsButton'
+import SpeakerButton from './SpeakerButton'
 
-export default function TodayHeader({ place, date }) {
+export default function TodayHeader({ site, date, isToday }) {
+  const { place } = site
   const insets = useSafeAreaInsets()
 
   return (
@@ -16,6 +18,7 @@ export default function TodayHeader({ place, date }) {
         <PlaceChip place={place} surface={colors.frost} />
         <ZoneTag place={place} at={solarDay(place, date).solarNoon} />
       </View>
+      {isToday && <SpeakerButton site={site} />}
       <SettingsButton surface={colors.frost} />
     </View>
   )

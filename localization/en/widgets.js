@@ -1,6 +1,5 @@
 export default {
   title: 'Widgets & voice',
-  homeScreen: 'Home screen',
   lockScreen: 'Lock screen',
   unlock: 'Unlock widgets',
   howTo: {
@@ -57,12 +56,12 @@ export default {
   ask: {
     title: {
       ios: 'Ask Siri',
-      android: 'Ask your assistant',
+      android: 'Ask Rimlight',
     },
     note: {
       ios: 'Tap a phrase to hear its answer. In Shortcuts, each can be set to a Spot.',
       android:
-        'Tap a phrase to hear its answer. If your assistant does not know them, touch and hold Rimlight’s icon.',
+        'Touch and hold Rimlight’s icon, choose Ask Rimlight and speak. Add “at” and a Spot’s name to ask about it. With Google Assistant, say “open sunset on Rimlight”. Tap a phrase here to hear its answer.',
     },
     quoted: '“{{phrase}}”',
   },
@@ -76,17 +75,24 @@ export default {
       skyTonight: 'How is the sky tonight in Rimlight',
       skyMorning: 'How is the sky tomorrow morning in Rimlight',
       bestSpot: 'Which Spot is best tonight in Rimlight',
+      countdown: 'Start the countdown in Rimlight',
     },
     android: {
-      sunset: 'Open sunset time on Rimlight',
-      sunrise: 'Open sunrise time on Rimlight',
-      goldenHour: 'Open golden hour on Rimlight',
-      untilSunset: 'Open time until sunset on Rimlight',
-      untilGoldenHour: 'Open time until golden hour on Rimlight',
-      skyTonight: 'Open sky tonight on Rimlight',
-      skyMorning: 'Open sky tomorrow morning on Rimlight',
-      bestSpot: 'Open best Spot on Rimlight',
+      sunset: 'When is sunset?',
+      sunrise: 'When is sunrise?',
+      goldenHour: 'When is golden hour?',
+      untilSunset: 'How long until sunset?',
+      untilGoldenHour: 'How long until golden hour?',
+      skyTonight: 'How is the sky tonight?',
+      skyMorning: 'How is the sky tomorrow morning?',
+      bestSpot: 'Which Spot is best tonight?',
+      countdown: 'Start the countdown',
     },
+  },
+  names: {
+    nextLight: 'Next light',
+    sky: 'Sky',
+    sunTracker: 'Sun tracker',
   },
   speak: 'Read the report aloud',
   stopSpeaking: 'Stop reading',

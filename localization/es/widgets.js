@@ -1,6 +1,5 @@
 export default {
   title: 'Widgets y voz',
-  homeScreen: 'Pantalla de inicio',
   lockScreen: 'Pantalla de bloqueo',
   unlock: 'Desbloquear los widgets',
   howTo: {
@@ -58,12 +57,12 @@ export default {
   ask: {
     title: {
       ios: 'Pregunta a Siri',
-      android: 'Pregunta a tu asistente',
+      android: 'Hacer una pregunta',
     },
     note: {
       ios: 'Toca una frase para oír la respuesta. En Atajos, cada una puede referirse a un Lugar.',
       android:
-        'Toca una frase para oír la respuesta. Si tu asistente no las reconoce, mantén pulsado el icono de Rimlight.',
+        'Mantén pulsado el icono de Rimlight, elige Hacer una pregunta y habla. Añade «en» y el nombre de un Lugar para preguntar por él. Con el Asistente de Google, di «abre puesta de sol en Rimlight». Toca una frase para oír la respuesta.',
     },
     quoted: '«{{phrase}}»',
   },
@@ -77,17 +76,24 @@ export default {
       skyTonight: 'Cómo estará el cielo esta tarde en Rimlight',
       skyMorning: 'Cómo estará el cielo al amanecer en Rimlight',
       bestSpot: 'Cuál es el mejor Lugar esta tarde en Rimlight',
+      countdown: 'Inicia la cuenta atrás en Rimlight',
     },
     android: {
-      sunset: 'Abre hora de la puesta en Rimlight',
-      sunrise: 'Abre hora del amanecer en Rimlight',
-      goldenHour: 'Abre hora dorada en Rimlight',
-      untilSunset: 'Abre tiempo hasta la puesta en Rimlight',
-      untilGoldenHour: 'Abre tiempo hasta la hora dorada en Rimlight',
-      skyTonight: 'Abre cielo de esta tarde en Rimlight',
-      skyMorning: 'Abre cielo del amanecer en Rimlight',
-      bestSpot: 'Abre mejor Lugar en Rimlight',
+      sunset: '¿A qué hora se pone el sol?',
+      sunrise: '¿A qué hora sale el sol?',
+      goldenHour: '¿Cuándo es la hora dorada?',
+      untilSunset: '¿Cuánto falta para la puesta de sol?',
+      untilGoldenHour: '¿Cuánto falta para la hora dorada?',
+      skyTonight: '¿Cómo estará el cielo esta tarde?',
+      skyMorning: '¿Cómo estará el cielo mañana por la mañana?',
+      bestSpot: '¿Cuál es el mejor Lugar esta tarde?',
+      countdown: 'Inicia la cuenta atrás',
     },
+  },
+  names: {
+    nextLight: 'Próxima luz',
+    sky: 'Cielo',
+    sunTracker: 'Recorrido del sol',
   },
   speak: 'Leer el resumen en voz alta',
   stopSpeaking: 'Dejar de leer',

@@ -1,6 +1,5 @@
 export default {
   title: 'Widgets et voix',
-  homeScreen: 'Écran d’accueil',
   lockScreen: 'Écran verrouillé',
   unlock: 'Débloquer les widgets',
   howTo: {
@@ -59,12 +58,12 @@ export default {
   ask: {
     title: {
       ios: 'Demandez à Siri',
-      android: 'Demandez à votre assistant',
+      android: 'Poser une question',
     },
     note: {
       ios: 'Touchez une phrase pour entendre sa réponse. Dans Raccourcis, chacune peut viser un Spot.',
       android:
-        'Touchez une phrase pour entendre sa réponse. Si votre assistant ne les connaît pas, appuyez longuement sur l’icône de Rimlight.',
+        'Appuyez longuement sur l’icône de Rimlight, choisissez Poser une question et parlez. Ajoutez «\u00a0à\u00a0» et le nom d’un Spot pour l’interroger. Avec l’Assistant Google, dites «\u00a0ouvre coucher du soleil sur Rimlight\u00a0». Touchez une phrase pour entendre sa réponse.',
     },
     quoted: '«\u00a0{{phrase}}\u00a0»',
   },
@@ -78,17 +77,24 @@ export default {
       skyTonight: 'Comment sera le ciel ce soir dans Rimlight',
       skyMorning: 'Comment sera le ciel demain matin dans Rimlight',
       bestSpot: 'Quel est le meilleur Spot ce soir dans Rimlight',
+      countdown: 'Lance le compte à rebours dans Rimlight',
     },
     android: {
-      sunset: 'Ouvre heure du coucher sur Rimlight',
-      sunrise: 'Ouvre heure du lever sur Rimlight',
-      goldenHour: 'Ouvre heure dorée sur Rimlight',
-      untilSunset: 'Ouvre temps avant le coucher sur Rimlight',
-      untilGoldenHour: 'Ouvre temps avant l’heure dorée sur Rimlight',
-      skyTonight: 'Ouvre ciel de ce soir sur Rimlight',
-      skyMorning: 'Ouvre ciel de demain matin sur Rimlight',
-      bestSpot: 'Ouvre meilleur Spot sur Rimlight',
+      sunset: 'Quand se couche le soleil\u00a0?',
+      sunrise: 'Quand se lève le soleil\u00a0?',
+      goldenHour: 'Quand est l’heure dorée\u00a0?',
+      untilSunset: 'Combien de temps avant le coucher du soleil\u00a0?',
+      untilGoldenHour: 'Combien de temps avant l’heure dorée\u00a0?',
+      skyTonight: 'Comment sera le ciel ce soir\u00a0?',
+      skyMorning: 'Comment sera le ciel demain matin\u00a0?',
+      bestSpot: 'Quel est le meilleur Spot ce soir\u00a0?',
+      countdown: 'Lance le compte à rebours',
     },
+  },
+  names: {
+    nextLight: 'Prochaine lumière',
+    sky: 'Ciel',
+    sunTracker: 'Course du soleil',
   },
   speak: 'Lire le bulletin à voix haute',
   stopSpeaking: 'Arrêter la lecture',

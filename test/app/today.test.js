@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
 import { MINUTE_MS } from '../../utils/time/units'
 import { fakeApi } from '../fakes/api'
@@ -151,7 +151,7 @@ describe('the chart', () => {
     await openApp({ here: LONDON })
     layOutChart()
     await passTime()
-    act(() => fireGestureHandler(getByGestureTestId('day-tap'), [{ x: 19 * 60 }]))
+    act(() => getByGestureTestId('day-tap').handlers.onStart({ x: 19 * 60 }))
 
     expect(screen.getByRole('heading', { name: 'Blue hour' })).toBeOnTheScreen()
   })

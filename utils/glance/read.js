@@ -23,10 +23,11 @@ export function parseFile(text) {
 }
 
 /** Opens the index and one place's file. With no `placeId`, the place is the index's first. */
-export function openGlance(readFile, placeId) {
-  const index = parseFile(readFile(INDEX_FILE))
+export async function openGlance(readFile, placeId) {
+  const index = parseFile(await readFile(INDEX_FILE))
   const entry = index?.places.find(({ id }) => !placeId || id === placeId)
-  return { index, isListed: Boolean(entry), place: entry ? parseFile(readFile(entry.file)) : null }
+  const place = entry ? parseFile(await readFile(entry.file)) : null
+  return { index, isListed: Boolean(entry), place }
 }
 
 /** What to show now: a `frame` and a `day` when the `state` is 'ready', or else a `notice`. */

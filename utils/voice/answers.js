@@ -6,12 +6,14 @@ import {
   whenIsEvent,
   whenIsGoldenHour,
 } from './sunAnswers.js'
+import { solarDay } from '../sun/solarDay.js'
 import { nextOuting } from '../sun/sunNow.js'
-import { zoneTag } from '../time/zones.js'
+import { dateAt, zoneTag } from '../time/zones.js'
 
 // The spoken form of the zone tag.
 function withZone({ text, target }, { place, now, format, deviceZone }) {
-  const isAbroad = zoneTag(now, place.timezone, deviceZone)
+  const { solarNoon } = solarDay(place, dateAt(now, place.timezone))
+  const isAbroad = zoneTag(solarNoon, place.timezone, deviceZone)
   return { text: sentences(text, isAbroad && format.t('voice.localTime')), target }
 }
 

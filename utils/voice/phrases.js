@@ -37,8 +37,9 @@ function dayKey(wall, today) {
 /** "at 19:11", "tomorrow at 07:04" or "on 16 February at 11:32". */
 export function when(instant, { place, now, format }) {
   const wall = wallClock(roundToMinute(instant), place.timezone)
-  return format.t(`voice.when.${dayKey(wall, dateAt(now, place.timezone))}`, {
+  const day = dayKey(wall, dateAt(now, place.timezone))
+  return format.t(`voice.when.${day}`, {
     time: spokenTime(instant, place, format),
-    date: format.date(wall.date, 'dayMonth'),
+    date: day === 'later' && format.date(wall.date, 'dayMonth'),
   })
 }

@@ -68,7 +68,7 @@ export function testParity(runLines) {
       mkdirSync(folder)
       files.forEach((text, file) => writeFileSync(path.join(folder, file), text))
 
-      const glance = openGlance((file) => files.get(file) ?? null, placeId)
+      const glance = await openGlance((file) => files.get(file) ?? null, placeId)
       const instants = instantsFor(glance, Date.parse(at) / 1000)
       const asks = instants.flatMap((now) =>
         QUESTIONS.map((question, turn) => ({ now, question, needsPremium: turn % 2 }))

@@ -1,0 +1,67 @@
+import { publishGlance } from '../../../jobs/glance'
+import { refreshInBackground } from '../../../jobs/lifecycle'
+import { recordForecasts } from '../../../stores/forecasts'
+import { usePlaces } from '../../../stores/places'
+import { changeSettings } from '../../../stores/settings'
+import { fakeServices } from '../../fakes'
+import { asHere, asSpot, LISBON, LONDON, TOKYO } from '../../fixtures/places'
+import { GREAT_80, steadyForecast } from '../../fixtures/skies'
+
+let services
+
+/** The files that publishing writes after a change. */
+async function writtenAfter(change) {
+  await publishGlance(services)
+  services.glance.written.length = 0
+  change()
+  await publishGlance(services)
+  return services.glance.written
+}
+
+beforeEach(() => {
+  services = fakeServices()
+  usePlaces.setState({ here: asHere(LONDON), spots: [asSpot(LISBON)] })
+})
+
+test('the index is written after the places that it lists', async () => {
+  await publishGlance(services)
+
+  expect(services.glance.written).toEqual(['here.json', 'spot-Lisbon.json', 'index.json'])
+})
+
+test('a new forecast for one place rebuilds only that place', async () => {
+  const written = await writtenAfter(() =>
+    recordForecasts([steadyForecast(LISBON, GREAT_80, Date.now())])
+  )
+
+  expect(written).toEqual(['spot-Lisbon.json', 'index.json'])
+})
+
+test('a new language rebuilds every place', async () => {
+  expect(await writtenAfter(() => changeSettings({ language: 'fr' }))).toHaveLength(3)
+})
+
+test('looking at another place leaves the places alone', async () => {
+  expect(
+    await writtenAfter(() => usePlaces.setState({ visited: TOKYO, activeId: TOKYO.id }))
+  ).toEqual(['index.json'])
+})
+
+test("a deleted Spot's file is removed", async () => {
+  await writtenAfter(() => usePlaces.setState({ spots: [] }))
+
+  expect(services.glance.files.has('spot-Lisbon.json')).toBe(false)
+})
+
+test('a tap gets its turn before a rebuild is done', async () => {
+  const tap = new Promise((resolve) => setTimeout(() => resolve([...services.glance.written])))
+  await publishGlance(services)
+
+  expect(await tap).not.toContain('index.json')
+})
+
+test('the background task puts a new forecast into the glance with no screen', async () => {
+  await refreshInBackground(services)
+
+  expect(JSON.parse(services.glance.files.get('here.json')).frames[0].sky.score).toBe(80)
+})
