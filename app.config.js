@@ -28,6 +28,11 @@ module.exports = {
   },
   android: {
     package: IDENTIFIER,
+    // Libraries declare these for features that Rimlight does not use.
+    blockedPermissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',

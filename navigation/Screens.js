@@ -24,6 +24,8 @@ const Stack = createNativeStackNavigator()
 
 // These are not native modals, which on iOS would cover the app's sheets and toasts.
 const SLIDE_UP = { animation: 'slide_from_bottom', gestureEnabled: false }
+// From iOS 26, a swipe anywhere on the screen would otherwise go back.
+const DRAGGED_SIDEWAYS = { fullScreenGestureEnabled: false }
 
 export default function Screens() {
   const isOnboarded = useSettings((settings) => settings.isOnboarded)
@@ -36,17 +38,19 @@ export default function Screens() {
         <Stack.Screen name='Onboarding' component={OnboardingScreen} />
       )}
       <Stack.Screen name='Search' component={SearchScreen} />
-      <Stack.Screen name='Skyline' component={SkylineScreen} />
       <Stack.Screen name='Week' component={WeekScreen} />
       <Stack.Screen name='Widgets' component={WidgetsScreen} />
-      <Stack.Screen name='ShadowMap' component={ShadowMapScreen} />
-      <Stack.Screen name='SunPath' component={SunPathScreen} />
       <Stack.Screen name='Entry' component={EntryScreen} />
       <Stack.Screen name='Calendar' component={CalendarScreen} />
       <Stack.Screen name='Insights' component={InsightsScreen} />
       <Stack.Screen name='Settings' component={SettingsScreen} />
       <Stack.Screen name='SignIn' component={SignInScreen} />
       <Stack.Screen name='About' component={AboutScreen} />
+      <Stack.Group screenOptions={DRAGGED_SIDEWAYS}>
+        <Stack.Screen name='Skyline' component={SkylineScreen} />
+        <Stack.Screen name='ShadowMap' component={ShadowMapScreen} />
+        <Stack.Screen name='SunPath' component={SunPathScreen} />
+      </Stack.Group>
       <Stack.Group screenOptions={SLIDE_UP}>
         <Stack.Screen name='AlertEditor' component={AlertEditorScreen} />
         <Stack.Screen name='EntryEditor' component={EntryEditorScreen} />

@@ -1,7 +1,10 @@
+import { useSettings } from '../stores/settings'
+
 /** Which screen each `rimlight://` link opens. docs/links.md lists them. */
 export default function linking(links) {
   return {
     prefixes: ['rimlight://'],
+    filter: () => useSettings.getState().isOnboarded,
     getInitialURL: links.initialUrl,
     subscribe: links.onOpen,
     config: {
