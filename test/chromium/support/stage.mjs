@@ -40,6 +40,7 @@ export async function openStage() {
       databaseUrl: database.url,
       host: '127.0.0.1',
       port: 0,
+      onMail: null,
       now: () => Date.now() + clockShiftMs,
     })
     // An earlier scene may have cached forecasts under another clock.
