@@ -5,8 +5,7 @@ import AlertZoneTag from './AlertZoneTag'
 import phaseLook from './phaseLook'
 import useFormat from '../../hooks/useFormat'
 import useOpenToday from '../../hooks/useOpenToday'
-import { dayText, firingTimeText, phaseText } from '../../utils/alerts/ruleText'
-import { placeName } from '../../utils/places/place'
+import { dayText, firingTimeText, occasionText } from '../../utils/alerts/ruleText'
 import GradientFill from '../GradientFill'
 import Panel from '../Panel'
 import ScoreRing from '../sky/ScoreRing'
@@ -29,15 +28,14 @@ export default function NextAlert({ alert, now }) {
       <View className='flex-1 gap-0.5'>
         <Text variant='label' color={colors.soft}>
           {t(rule.isAlarm ? 'alerts.nextAlarm' : 'alerts.nextAlert')}
-          {' · '}
-          {dayText(alert, site, now, format)}
         </Text>
         <View className='flex-row flex-wrap items-center gap-x-2'>
           <Text variant='figure'>{firingTimeText(alert, site, format)}</Text>
+          <Text variant='strong'>{dayText(alert, site, now, format)}</Text>
           <AlertZoneTag site={site} at={alert.at} />
         </View>
         <Text variant='caption' numberOfLines={2}>
-          {phaseText(rule.phase, format)} · {placeName(site.place)}
+          {occasionText(alert, format)}
         </Text>
       </View>
       {event.sky && (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import PhaseIcon from './PhaseIcon'
 import phaseLook from './phaseLook'
 import RuleStatus from './RuleStatus'
 import useFormat from '../../hooks/useFormat'
@@ -18,15 +19,14 @@ import Toggle from '../Toggle'
 import Touchable from '../Touchable'
 
 function PhaseBadge({ rule }) {
-  const look = phaseLook(rule.phase)
-  const color = rule.enabled ? look.color : colors.muted
+  const color = rule.enabled ? phaseLook(rule.phase).color : colors.muted
 
   return (
     <View
-      className='h-9 w-9 items-center justify-center rounded-full'
+      className='h-10 w-10 items-center justify-center rounded-full'
       style={{ backgroundColor: faded(color, 0.16) }}
     >
-      <Icon name={look.icon} color={color} />
+      <PhaseIcon phase={rule.phase} color={color} />
     </View>
   )
 }

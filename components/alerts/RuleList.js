@@ -16,7 +16,7 @@ export default function RuleList({ inputs }) {
   // The permission is null for a moment at launch, until the system has been asked.
   const isAllowed = permission === 'granted' || permission === null
   const schedule = { ...inputs, plan, isAllowed }
-  const [next] = plan.alerts
+  const next = isAllowed ? plan.alerts[0] : undefined
 
   return (
     <FlatList
@@ -26,12 +26,10 @@ export default function RuleList({ inputs }) {
       ListHeaderComponent={
         <View className='gap-2.5'>
           <AlertBanners inputs={inputs} />
-          {isAllowed && next && <NextAlert alert={next} now={inputs.now} />}
+          {next && <NextAlert alert={next} now={inputs.now} />}
         </View>
       }
-      ListFooterComponent={
-        isAllowed && plan.until && <ScheduleReach plan={plan} deviceZone={inputs.deviceZone} />
-      }
+      ListFooterComponent={next && <ScheduleReach plan={plan} deviceZone={inputs.deviceZone} />}
     />
   )
 }

@@ -13,11 +13,15 @@ import ListRow from '../ListRow'
 import RowGroup from '../RowGroup'
 import { colors } from '../theme'
 
-const STARTERS = {
-  golden: { ...NEW_RULE, phase: 'goldenPM' },
-  sunset: { ...NEW_RULE, phase: 'sunset' },
-  wake: { ...NEW_RULE, phase: 'sunrise', offsetMin: 0, isAlarm: true },
-}
+const STARTERS = [
+  { name: 'golden', icon: 'camera', rule: { ...NEW_RULE, phase: 'goldenPM' } },
+  { name: 'sunset', icon: 'partly-sunny', rule: { ...NEW_RULE, phase: 'sunset' } },
+  {
+    name: 'wake',
+    icon: 'alarm',
+    rule: { ...NEW_RULE, phase: 'sunrise', offsetMin: 0, isAlarm: true },
+  },
+]
 
 /** What Alerts shows with no rules: three that one tap adds, and the way to the editor. */
 export default function Starters({ onCustom }) {
@@ -38,10 +42,10 @@ export default function Starters({ onCustom }) {
         message={t('alerts.empty.message')}
       />
       <RowGroup>
-        {Object.entries(STARTERS).map(([name, rule]) => (
+        {STARTERS.map(({ name, icon, rule }) => (
           <ListRow
             key={name}
-            icon={phaseLook(rule.phase).icon}
+            icon={icon}
             iconColor={phaseLook(rule.phase).color}
             label={t(`alerts.starter.${name}`)}
             detail={summary(rule)}

@@ -62,7 +62,7 @@ export default {
   banner: {
     notAsked: 'Your alerts are saved, but they need your permission to reach you.',
     notificationsOff:
-      'Notifications are off for Rimlight. Your alerts are saved, and will be scheduled once you turn them on.',
+      'Notifications are off. Your alerts are saved, and will be scheduled once you turn them on.',
     undetermined: 'Alarms need your permission to ring. Until then they come as notifications.',
     denied: 'Alarms are off for Rimlight, so they come as notifications, which silent mode mutes.',
     inexact:

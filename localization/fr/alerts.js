@@ -51,7 +51,7 @@ export default {
     'Programmées jusqu’au {{date}}, car votre téléphone n’en garde que {{most}} à la fois. Ouvrir Rimlight prolonge ce délai.',
   empty: {
     title: 'Ne manquez plus la lumière',
-    message: 'Les alertes suivent le soleil, jour après jour. Commencez par l’une de celles-ci.',
+    message: 'Les alertes suivent le soleil, jour après jour. En voici trois pour commencer.',
     custom: 'Créer la vôtre',
   },
   starter: {
@@ -92,7 +92,7 @@ export default {
     onlyGoodSky: 'Seulement par beau ciel',
     onlyGoodSkyDetail: 'Écarte les notes faibles, les nuages bas et le brouillard',
     minScore: 'Note minimale',
-    routine: 'Alarme régulière',
+    routine: 'Réveil',
     ring: 'Sonner comme un réveil',
     ringDetail: 'En plein écran, jusqu’à ce que vous la reportiez ou l’arrêtiez',
     ringUnsupported:

@@ -2,7 +2,7 @@
 
 import { isAtHorizon } from './rule.js'
 import { clockZone } from './ruleDay.js'
-import { phaseText, reasonText } from './ruleText.js'
+import { occasionText, phaseText } from './ruleText.js'
 import { placeName } from '../places/place.js'
 import { isOld } from '../sky/forecast.js'
 import { solarDay } from '../sun/solarDay.js'
@@ -58,12 +58,10 @@ function sunWords(alert, deviceZone, format) {
 }
 
 function clockAlarmWords(alert, format) {
-  const { site, at, missing } = alert
+  const { site, at } = alert
   return {
     title: `${format.t('alerts.alarm.name')} · ${format.time(at, clockZone(site))}`,
-    body: site.awayZone
-      ? format.t('alerts.notice.away.body')
-      : `${placeName(site.place)} · ${reasonText(missing, alert, format)}`,
+    body: site.awayZone ? format.t('alerts.notice.away.body') : occasionText(alert, format),
   }
 }
 

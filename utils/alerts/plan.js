@@ -43,7 +43,8 @@ export function planAlerts({ rules, sites, awaySince, deviceZone, now }) {
   }
 
   const notices = []
-  if (awaySince !== null && awaySince + AWAY_NOTICE_DELAY_MS > now) {
+  const isHoldingBack = awaySince !== null && outlooks.some(({ site }) => site.awayZone)
+  if (isHoldingBack && awaySince + AWAY_NOTICE_DELAY_MS > now) {
     notices.push(notice('away', awaySince + AWAY_NOTICE_DELAY_MS, deviceZone))
   }
 

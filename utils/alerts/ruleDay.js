@@ -1,5 +1,5 @@
 // What one rule does on one date. Its site may have an `awayZone`: the zone that the phone has
-// travelled to since Here was last fixed, where that site's sun times mean nothing.
+// travelled to since Here was last fixed, where that site's sun and sky mean nothing.
 
 import { clockOf, isAtHorizon, sideOf } from './rule.js'
 import { solarDay } from '../sun/solarDay.js'
@@ -56,7 +56,8 @@ function skyObjection({ minScore }, { at, sky }) {
  * - `skipped` is why it does not fire, or null if it does.
  */
 export function ruleDay(rule, site, date) {
-  const event = sunEvent(site, date, sideOf(rule))
+  const forecast = site.awayZone ? null : site.forecast
+  const event = sunEvent({ place: site.place, forecast }, date, sideOf(rule))
   const { startAt, missing } = phaseStart(rule, site, event)
   const latestAt = latestInstant(rule, site, date)
   const day = { date, startAt, missing, event }

@@ -65,3 +65,14 @@ export function reasonText(reason, { rule, event }, format) {
   if (reason === 'noPhase' && isAtHorizon(rule)) return missingEventText(event, format)
   return format.t(SHARED_REASONS[reason] ?? `alerts.reason.${reason}`, { score: rule.minScore })
 }
+
+/** What an alert is for, such as "Sunset 19:11 · Innsbruck", or why an alarm has no sun time. */
+export function occasionText(alert, format) {
+  const { rule, site, date, startAt, missing } = alert
+  if (site.awayZone) return reasonText(missing, alert, format)
+
+  const occasion = missing
+    ? reasonText(missing, alert, format)
+    : `${phaseText(rule.phase, format)} ${format.time(startAt, site.place.timezone, date)}`
+  return `${occasion} · ${placeName(site.place)}`
+}

@@ -7,12 +7,15 @@ import ListRow from '../../ListRow'
 import RowGroup from '../../RowGroup'
 import Sheet from '../../Sheet'
 import ScoreTag from '../../sky/ScoreTag'
-import Text from '../../Text'
 import { colors } from '../../theme'
 
 function DayRow({ outlook: { rule, site }, day, now }) {
   const format = useFormat()
   const reason = day.skipped ?? day.missing
+  const details = [
+    !day.skipped && firingTimeText(day, site, format),
+    reason && reasonText(reason, { ...day, rule }, format),
+  ]
 
   return (
     <ListRow
@@ -20,14 +23,10 @@ function DayRow({ outlook: { rule, site }, day, now }) {
       icon={day.skipped ? 'notifications-off-outline' : 'notifications'}
       iconColor={day.skipped ? colors.muted : colors.action}
       label={dayText(day, site, now, format)}
-      detail={reason && reasonText(reason, { ...day, rule }, format)}
+      labelColor={day.skipped ? colors.muted : colors.ink}
+      detail={details.filter(Boolean).join(' · ')}
     >
       {day.event.sky && <ScoreTag sky={day.event.sky} />}
-      {!day.skipped && (
-        <Text variant='strong' isTabular>
-          {firingTimeText(day, site, format)}
-        </Text>
-      )}
     </ListRow>
   )
 }

@@ -24,10 +24,10 @@ export default function OffsetRows({ rule, site, now, onChange }) {
   return (
     <RowGroup title={t('alerts.editor.offset')}>
       <View className='gap-2.5 p-3'>
-        <Text variant='figure' isTabular className='text-center'>
-          {rule.offsetMin}
-        </Text>
-        <View className='-mt-2.5'>
+        <View>
+          <Text variant='figure' isTabular className='text-center'>
+            {rule.offsetMin}
+          </Text>
           <StepSlider
             label={t('alerts.editor.minutesBefore')}
             most={MOST_OFFSET_MIN}

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import useFormat from '../../../hooks/useFormat'
 import { PHASES, withPhase } from '../../../utils/alerts/rule'
-import { phaseText } from '../../../utils/alerts/ruleText'
-import Icon from '../../Icon'
 import Text from '../../Text'
 import { colors } from '../../theme'
 import Touchable from '../../Touchable'
+import PhaseIcon from '../PhaseIcon'
 import phaseLook from '../phaseLook'
 
 const SIDES = ['am', 'pm']
@@ -15,18 +13,20 @@ const phasesOn = (side) => Object.keys(PHASES).filter((phase) => PHASES[phase].s
 
 function PhaseTile({ phase, isChosen, onPress }) {
   const { t } = useTranslation()
-  const name = phaseText(phase, useFormat())
-  const { icon, color } = phaseLook(phase)
+  const { light, side } = PHASES[phase]
+  const name = t(light ? `sun.phase.${light}` : `sun.short.${phase}`)
 
   return (
     <Touchable
       role='radio'
       aria-checked={isChosen}
-      aria-label={`${name}, ${t(`alerts.editor.side.${PHASES[phase].side}`)}`}
+      aria-label={`${name}, ${t(`alerts.editor.side.${side}`)}`}
       className={`flex-1 items-center gap-0.5 rounded-control border border-line px-1 py-2 ${isChosen ? 'bg-action' : 'bg-panel'}`}
       onPress={onPress}
     >
-      <Icon name={icon} color={isChosen ? colors.ground : color} />
+      <View className='h-6 justify-center'>
+        <PhaseIcon phase={phase} color={isChosen ? colors.ground : phaseLook(phase).color} />
+      </View>
       <Text
         variant='caption'
         color={isChosen ? colors.ground : colors.ink}
