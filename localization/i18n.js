@@ -22,7 +22,7 @@ i18n.init({
 
 // The glance asks for the same few plain texts thousands of times.
 function translatorFor(language) {
-  const translate = i18n.getFixedT(language)
+  const { t: translate } = i18n.cloneInstance({ lng: language })
   const plainTexts = {}
   return (key, slots) => (slots ? translate(key, slots) : (plainTexts[key] ??= translate(key)))
 }

@@ -21,6 +21,8 @@ import { colors } from '../theme'
 const TOP = 0.16
 const LEVEL = 0.76
 const BOTTOM = 0.94
+// The night is drawn squeezed, so a sun lower than this would wrongly glow over the horizon.
+const LAST_GLOW = -0.2
 
 function yOf(value, height) {
   return height * (LEVEL - value * (value >= 0 ? LEVEL - TOP : BOTTOM - LEVEL))
@@ -65,7 +67,7 @@ export default function ArcDrawing({ arc, sun, height }) {
         <G clipPath={sky.url}>
           <Path d={paths.sunArea} fill={colors.sunlight} fillOpacity={0.14} />
           <Path d={paths.sunLine} fill='none' stroke={colors.sunlight} strokeWidth={2.2} />
-          <SunDisc {...disc} />
+          {sun.y > LAST_GLOW && <SunDisc {...disc} />}
           <Path d={paths.ridge} fill={ridgeFill.url} />
         </G>
         {/* These two show through where the ridge or the earth hides the sun. */}

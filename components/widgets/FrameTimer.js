@@ -7,7 +7,7 @@ import Ticker from './Ticker'
 /** "Golden hour in" over its countdown. Deep in polar day or night, the day that ends it. */
 export default function FrameTimer({ frame }) {
   return (
-    <View className='shrink'>
+    <View>
       <Text variant='label' color={colors.sunlight}>
         {frame.target ? frame.title : frame.shortTitle}
       </Text>

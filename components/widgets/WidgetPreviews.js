@@ -22,7 +22,9 @@ function SunTracker({ name, frame, day, now }) {
   return (
     <WidgetTile name={t('widgets.names.sunTracker')} frame={frame} hasSky>
       <View className='flex-row justify-between gap-3'>
-        <FrameTimer frame={frame} />
+        <View className='flex-1'>
+          <FrameTimer frame={frame} />
+        </View>
         <View className='flex-1 items-end'>
           <Text variant='caption' numberOfLines={1}>
             {name}

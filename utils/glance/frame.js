@@ -7,6 +7,7 @@ import { sunEvent } from '../sun/sunEvent.js'
 import { nextOuting } from '../sun/sunNow.js'
 import { answerText, outingText, spokenScoreText } from '../text/skyText.js'
 import { headline, missingEventText } from '../text/sunText.js'
+import { HOUR_MS } from '../time/units.js'
 import { dateAt, zoneTag } from '../time/zones.js'
 
 // A frame can last for hours, so it takes the sky of a height that is typical of its phase.
@@ -16,6 +17,10 @@ const GRADIENTS = {
   golden: skyGradient(2),
   day: skyGradient(20),
 }
+
+// For this long before golden hour, the daytime sky already turns warm.
+export const WARMING_MS = HOUR_MS
+const WARMING_GRADIENT = skyGradient(12)
 
 export function glanceSky(sky, { t }) {
   if (!sky) return null
@@ -49,6 +54,7 @@ export function frameAt(setting) {
   const { date, side } = nextOuting(place, now) ?? { date: today, side: 'pm' }
   const event = sunEvent(setting, date, side)
   const shortTitle = format.t(kind ? `glance.short.${kind}` : `sun.season.${event.polar}`)
+  const isWarming = phase === 'day' && target && target - now <= WARMING_MS
 
   const frame = {
     phase,
@@ -65,7 +71,7 @@ export function frameAt(setting) {
       event.sky && isOld(forecast, now)
         ? format.asOf(forecast.fetchedAt, now, place.timezone)
         : null,
-    gradient: GRADIENTS[phase],
+    gradient: isWarming ? WARMING_GRADIENT : GRADIENTS[phase],
   }
   const score = event.sky && spokenScoreText(event.sky, format)
   const words = [

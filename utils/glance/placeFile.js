@@ -1,6 +1,6 @@
 import { countdownsOf } from './countdowns.js'
 import { glanceDay } from './day.js'
-import { frameAt } from './frame.js'
+import { frameAt, WARMING_MS } from './frame.js'
 import { GLANCE_VERSION } from './read.js'
 import { rowsOver, toSeconds } from './rows.js'
 import { placeName } from '../places/place.js'
@@ -19,11 +19,14 @@ function changesOn(date, { place, forecast }) {
   const crossings = crossingsAround(place, date)
   const events = crossings.filter(({ phase }) => !phase).map(({ at }) => at)
   const phases = crossings.filter(({ phase }) => phase).map(({ at }) => at)
+  const warmings = crossings
+    .filter(({ kind, side }) => kind === 'golden' && side === 'pm')
+    .map(({ at }) => at - WARMING_MS)
   const skies = outingsAround(place, date).map(({ until }) => until)
   if (forecast) skies.push(forecast.fetchedAt + FRESH_FOR_MS)
 
   return {
-    frames: [...events, ...phases, ...skies],
+    frames: [...events, ...phases, ...skies, ...warmings],
     sunset: events,
     sunrise: events,
     untilSunset: events,

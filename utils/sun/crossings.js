@@ -1,5 +1,5 @@
-import { solarDay } from './solarDay.js'
-import { addDays, datesFrom } from '../time/dates.js'
+import { dayKey, daysAround } from './solarDay.js'
+import { remember } from '../remember.js'
 import { roundToMinute } from '../time/units.js'
 
 // In the order that they happen. `phase` is the one that the crossing begins.
@@ -28,6 +28,7 @@ function crossingsOf(day) {
  * The crossings of a date and of the days on either side, in order. Each falls on the minute that
  * the clock shows for it, so a countdown reaches zero just as the phase changes.
  */
-export function crossingsAround(place, date) {
-  return datesFrom(addDays(date, -1), 3).flatMap((each) => crossingsOf(solarDay(place, each)))
-}
+export const crossingsAround = remember(
+  (place, date) => daysAround(place, date).flatMap(crossingsOf),
+  dayKey
+)

@@ -2,16 +2,17 @@
 // the sun crosses −6° (blue hour), −4° (golden hour), the horizon and +6° (day). A date's solar day
 // is the one around noon on the place's clock, so a sunset after midnight stays with its evening.
 
-import QuickLRU from 'quick-lru'
 import { addTime, getTimes } from 'suncalc'
 
 import { sunPosition } from './position.js'
+import { remember } from '../remember.js'
+import { addDays } from '../time/dates.js'
 import { instantAt } from '../time/zones.js'
 
 addTime(-4, 'goldenStartAM', 'goldenEndPM')
 
-// The timeline, the countdown and the scores all ask for the same few days.
-const recentDays = new QuickLRU({ maxSize: 1000 })
+// The timeline, the countdown and the scores all ask for the same few days, so those are kept.
+export const dayKey = (place, date) => `${place.lat} ${place.lon} ${place.timezone} ${date}`
 
 const instantOf = (time) => time?.getTime() ?? null
 
@@ -47,8 +48,9 @@ function computeDay(place, date) {
  * The crossings of a date at `{ lat, lon, timezone }`, in epoch milliseconds. One that does not
  * happen is null. `polar` is 'night' if the sun does not rise, and 'day' if it does not set.
  */
-export function solarDay(place, date) {
-  const key = `${place.lat} ${place.lon} ${place.timezone} ${date}`
-  if (!recentDays.has(key)) recentDays.set(key, computeDay(place, date))
-  return recentDays.get(key)
+export const solarDay = remember(computeDay, dayKey)
+
+/** A date's solar day, between those of the day before and the day after. */
+export function daysAround(place, date) {
+  return [-1, 0, 1].map((days) => solarDay(place, addDays(date, days)))
 }

@@ -1,6 +1,7 @@
 import { crossingsAround } from './crossings.js'
-import { solarDay } from './solarDay.js'
+import { dayKey, daysAround, solarDay } from './solarDay.js'
 import { bandAt, timeline } from './timeline.js'
+import { remember } from '../remember.js'
 import { addDays, datesFrom } from '../time/dates.js'
 import { HOUR_MS, roundToMinute } from '../time/units.js'
 import { dateAt } from '../time/zones.js'
@@ -28,9 +29,10 @@ function outingsOf({ date, sunrise, sunset, goldenEndAM, blueEndPM, solarNoon })
 }
 
 /** The mornings and evenings of a date and of the days on either side, in order. */
-export function outingsAround(place, date) {
-  return datesFrom(addDays(date, -1), 3).flatMap((each) => outingsOf(solarDay(place, each)))
-}
+export const outingsAround = remember(
+  (place, date) => daysAround(place, date).flatMap(outingsOf),
+  dayKey
+)
 
 /**
  * The morning or evening to talk about: the first whose light is not over, as

@@ -1,5 +1,7 @@
 import { crossingsAround } from './crossings.js'
 import { sunPosition } from './position.js'
+import { dayKey } from './solarDay.js'
+import { remember } from '../remember.js'
 import { clockDay } from '../time/zones.js'
 
 // The phases' lower bounds of +6°, −4° and −6°, as refraction makes them look.
@@ -11,13 +13,7 @@ function phaseByElevation(place, instant) {
   return Object.keys(APPARENT_FLOORS_DEG).find((phase) => elevation >= APPARENT_FLOORS_DEG[phase])
 }
 
-/**
- * A clock day cut into bands of 'night', 'blue', 'golden' and 'day'.
- *
- * A band's `from` and `until` are its part of this day. Its `start` and `end` are the crossings
- * themselves, which may lie in another day, and are null when they are further off than that.
- */
-export function timeline(place, date) {
+function cutIntoBands(place, date) {
   const { from, until } = clockDay(date, place.timezone)
   const opening = { at: null, side: null, phase: phaseByElevation(place, from) }
   const changes = [opening, ...crossingsAround(place, date).filter((crossing) => crossing.phase)]
@@ -35,6 +31,14 @@ export function timeline(place, date) {
   })
   return { date, from, until, bands: bands.filter((band) => band.from < band.until) }
 }
+
+/**
+ * A clock day cut into bands of 'night', 'blue', 'golden' and 'day'.
+ *
+ * A band's `from` and `until` are its part of this day. Its `start` and `end` are the crossings
+ * themselves, which may lie in another day, and are null when they are further off than that.
+ */
+export const timeline = remember(cutIntoBands, dayKey)
 
 export function bandAt({ bands }, instant) {
   return bands.find((band) => instant < band.until) ?? bands.at(-1)

@@ -1,13 +1,19 @@
 // A date is 'YYYY-MM-DD' on some place's calendar. It has no zone, so its sums are done in UTC.
 
+import { remember } from '../remember.js'
 import { DAY_MS } from './units.js'
 
 // suncalc's model of the earth's rotation holds for these years.
 export const FIRST_DATE = '1900-01-01'
 export const LAST_DATE = '2149-12-31'
 
+export const utcDateAt = remember(
+  (instant) => new Date(instant).toISOString().slice(0, 10),
+  (instant) => Math.floor(instant / DAY_MS)
+)
+
 export function addDays(date, days) {
-  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10)
+  return utcDateAt(Date.parse(date) + days * DAY_MS)
 }
 
 export function daysBetween(from, to) {

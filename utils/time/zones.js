@@ -1,7 +1,7 @@
 import { DateTime, FixedOffsetZone, IANAZone } from 'luxon'
 import QuickLRU from 'quick-lru'
 
-import { addDays } from './dates.js'
+import { addDays, utcDateAt } from './dates.js'
 import { DAY_MS, MINUTE_MS } from './units.js'
 
 // Zones that an older phone does not know, each with one that keeps the same clock.
@@ -56,7 +56,7 @@ export function offsetMinutes(instant, timezone) {
 export function wallClock(instant, timezone) {
   const wall = new Date(instant + offsetMinutes(instant, timezone) * MINUTE_MS)
   return {
-    date: wall.toISOString().slice(0, 10),
+    date: utcDateAt(wall.getTime()),
     hour: wall.getUTCHours(),
     minute: wall.getUTCMinutes(),
   }
