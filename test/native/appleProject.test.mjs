@@ -119,6 +119,16 @@ test('the watch imports nothing that only a phone has', () => {
   )
 })
 
+test('the widgets’ colours are the app’s', () => {
+  const appColors = captures(projectText('components/theme.js', 'utils/palette.js'), /'(#\w{6})'/g)
+  const swiftColors = captures(projectText('targets/*.swift'), /"(#\w{6})"/g)
+
+  assert.deepEqual(
+    swiftColors.filter((color) => !appColors.includes(color)),
+    []
+  )
+})
+
 for (const target of [app, widgets, watch, complications]) {
   describe(target.name, () => {
     test('is entitled to the app group that its code opens', () => {
