@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -15,12 +16,17 @@ import { colors } from '../theme'
 export default function PolarPanel({ place, date }) {
   const { t } = useTranslation()
   const format = useFormat()
+  const navigation = useNavigation()
   const day = solarDay(place, date)
   const isNight = day.polar === 'night'
   const nearestAt = isNight ? day.solarNoon : day.solarNoon + DAY_MS / 2
 
   return (
-    <Panel accessible className='flex-row items-center gap-3.5 p-3.5'>
+    <Panel
+      accessibilityHint={t('today.openSkyline')}
+      onPress={() => navigation.navigate('Skyline', { date, side: isNight ? 'am' : 'pm' })}
+      className='flex-row items-center gap-3.5 p-3.5'
+    >
       <View className='h-14 w-14 items-center justify-center rounded-full bg-raised'>
         <Icon
           name={isNight ? 'moon' : 'sunny'}

@@ -1,6 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
+import { refreshInBackground } from '../../jobs/lifecycle'
+import { moveHereTo } from '../../stores/places'
 import { SECOND_MS } from '../../utils/time/units'
+import { fakeServices } from '../fakes'
 import { fakeCountdown } from '../fakes/countdown'
 import { LONDON } from '../fixtures/places'
 import { openApp, passTime, tap } from '../support/app'
@@ -81,4 +84,12 @@ test('buying premium unlocks the widgets at once', async () => {
   await tap('Unlock Premium')
 
   expect(JSON.parse(glance.files.get('index.json')).premiumUntil).toBeGreaterThan(Date.now() / 1000)
+})
+
+test('the background task puts a new forecast into the glance with no screen', async () => {
+  const services = fakeServices()
+  moveHereTo(LONDON)
+  await refreshInBackground(services)
+
+  expect(JSON.parse(services.glance.files.get('here.json')).frames[0].sky.score).toBe(80)
 })

@@ -1,9 +1,8 @@
 import { publishGlance } from '../../../jobs/glance'
-import { refreshInBackground } from '../../../jobs/lifecycle'
 import { recordForecasts } from '../../../stores/forecasts'
 import { usePlaces } from '../../../stores/places'
 import { changeSettings } from '../../../stores/settings'
-import { fakeServices } from '../../fakes'
+import { fakeGlance } from '../../fakes/glance'
 import { asHere, asSpot, LISBON, LONDON, TOKYO } from '../../fixtures/places'
 import { GREAT_80, steadyForecast } from '../../fixtures/skies'
 
@@ -19,7 +18,7 @@ async function writtenAfter(change) {
 }
 
 beforeEach(() => {
-  services = fakeServices()
+  services = { glance: fakeGlance() }
   usePlaces.setState({ here: asHere(LONDON), spots: [asSpot(LISBON)] })
 })
 
@@ -58,10 +57,4 @@ test('a tap gets its turn before a rebuild is done', async () => {
   await publishGlance(services)
 
   expect(await tap).not.toContain('index.json')
-})
-
-test('the background task puts a new forecast into the glance with no screen', async () => {
-  await refreshInBackground(services)
-
-  expect(JSON.parse(services.glance.files.get('here.json')).frames[0].sky.score).toBe(80)
 })
