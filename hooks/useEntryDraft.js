@@ -5,12 +5,18 @@ import { usePlaces } from '../stores/places'
 import { draftOf, emptyDraft, withPhoto } from '../utils/journal/draft'
 import { withTown } from '../utils/places/place'
 
-/** What the editor holds for an entry, which is null for a new one. */
-export default function useEntryDraft(entry) {
+/** What the editor holds for an `entry`, null if it is new. Search sends back the `foundPlace`. */
+export default function useEntryDraft(entry, foundPlace) {
   const { api } = useServices()
   const [first] = useState(() => (entry ? draftOf(entry) : emptyDraft(Date.now())))
   const [draft, setDraft] = useState(first)
+  const [lastFound, setLastFound] = useState(foundPlace)
   const { place } = draft
+
+  if (foundPlace !== lastFound) {
+    setLastFound(foundPlace)
+    if (foundPlace) setDraft({ ...draft, place: foundPlace, asksPlace: false })
+  }
 
   useEffect(() => {
     if (!place?.needsTown) return

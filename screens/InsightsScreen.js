@@ -8,7 +8,9 @@ import RatingsPanel from '../components/insights/RatingsPanel'
 import Totals from '../components/insights/Totals'
 import NoEntries from '../components/journal/NoEntries'
 import Page from '../components/Page'
+import LockedFeature from '../components/premium/LockedFeature'
 import Screen from '../components/Screen'
+import useGate from '../hooks/useGate'
 import useJournal from '../hooks/useJournal'
 import { insightsOf } from '../utils/journal/insights'
 
@@ -33,24 +35,33 @@ function Panels({ entries }) {
   )
 }
 
-export default function InsightsScreen() {
+function Insights() {
   const { t } = useTranslation()
   const { entries, status } = useJournal()
 
   return (
+    <Page>
+      {entries.length > 0 ? (
+        <Panels entries={entries} />
+      ) : (
+        <NoEntries
+          status={status}
+          icon='stats-chart'
+          title={t('insights.empty.title')}
+          message={t('insights.empty.message')}
+        />
+      )}
+    </Page>
+  )
+}
+
+export default function InsightsScreen() {
+  const { t } = useTranslation()
+  const { isLocked } = useGate('insights')
+
+  return (
     <Screen title={t('insights.title')} exit='back'>
-      <Page>
-        {entries.length > 0 ? (
-          <Panels entries={entries} />
-        ) : (
-          <NoEntries
-            status={status}
-            icon='stats-chart'
-            title={t('insights.empty.title')}
-            message={t('insights.empty.message')}
-          />
-        )}
-      </Page>
+      {isLocked ? <LockedFeature feature='insights' /> : <Insights />}
     </Screen>
   )
 }

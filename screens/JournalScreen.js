@@ -3,6 +3,7 @@ import { useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, View } from 'react-native'
 
+import SessionEndedNotice from '../components/account/SessionEndedNotice'
 import GridRow from '../components/journal/GridRow'
 import NoEntries from '../components/journal/NoEntries'
 import Shortcuts from '../components/journal/Shortcuts'
@@ -47,6 +48,7 @@ export default function JournalScreen({ navigation }) {
         ListHeaderComponent={
           <View className='gap-2.5'>
             <Shortcuts />
+            <SessionEndedNotice />
             {unreadableCount > 0 && (
               <Notice message={t('journal.unreadable', { count: unreadableCount })} />
             )}

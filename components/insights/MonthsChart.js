@@ -7,6 +7,8 @@ import useFormat from '../../hooks/useFormat'
 import { capitalise } from '../../utils/text/format'
 import { colors } from '../theme'
 
+// The chart leaves out a label that would touch its edge.
+const HEADROOM = 1.1
 const BAR_CORNERS = { topLeft: 5, topRight: 5 }
 
 /** A bar for each of the `months`, which are `{ month, count }`. */
@@ -26,8 +28,7 @@ export default function MonthsChart({ months }) {
         data={bars}
         xKey='index'
         yKeys={['count']}
-        domain={{ x: [-0.6, bars.length - 0.4], y: [0, top] }}
-        padding={{ top: 8 }}
+        domain={{ x: [-0.6, bars.length - 0.4], y: [0, top * HEADROOM] }}
         xAxis={{
           ...axis,
           lineWidth: 0,

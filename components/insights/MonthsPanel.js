@@ -2,12 +2,12 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import MonthsChart from './MonthsChart'
 import useFormat from '../../hooks/useFormat'
 import { capitalise } from '../../utils/text/format'
+import Arrows from '../journal/Arrows'
 import Panel from '../Panel'
 import Reading from '../Reading'
-import RoundButton from '../RoundButton'
-import MonthsChart from './MonthsChart'
 
 /** Entries a month, for one of the `years` at a time. They come newest first. */
 export default function MonthsPanel({ years }) {
@@ -29,22 +29,18 @@ export default function MonthsPanel({ years }) {
           className='flex-1'
         />
         {years.length > 1 && (
-          <View className='-mr-2 flex-row'>
-            <RoundButton
-              icon='chevron-back'
-              label={t('insights.months.earlier')}
-              surface='transparent'
-              disabled={yearsBack === years.length - 1}
-              onPress={() => setYearsBack(yearsBack + 1)}
-            />
-            <RoundButton
-              icon='chevron-forward'
-              label={t('insights.months.later')}
-              surface='transparent'
-              disabled={yearsBack === 0}
-              onPress={() => setYearsBack(yearsBack - 1)}
-            />
-          </View>
+          <Arrows
+            back={{
+              label: t('insights.months.earlier'),
+              disabled: yearsBack === years.length - 1,
+              onPress: () => setYearsBack(yearsBack + 1),
+            }}
+            forward={{
+              label: t('insights.months.later'),
+              disabled: yearsBack === 0,
+              onPress: () => setYearsBack(yearsBack - 1),
+            }}
+          />
         )}
       </View>
       <MonthsChart months={months} />

@@ -16,11 +16,11 @@ import Footer from './Footer'
 import PhotoField from './PhotoField'
 
 /** Edits an `entry` or, with none, makes a new one. */
-export default function EntryForm({ entry }) {
+export default function EntryForm({ entry, foundPlace }) {
   const { t } = useTranslation()
   const services = useServices()
   const { now } = useClock()
-  const { draft, hasChanges, change, setPhoto } = useEntryDraft(entry)
+  const { draft, hasChanges, change, setPhoto } = useEntryDraft(entry, foundPlace)
   const leave = useLeaveGuard(hasChanges)
   const [status, setStatus] = useState('editing')
   const page = useRef(null)

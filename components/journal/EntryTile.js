@@ -14,7 +14,7 @@ function EntryTile({ entry }) {
   return (
     <EntryLink entry={entry} className='aspect-square justify-end rounded-control'>
       <Thumbnail entry={entry} />
-      <Scrim from={0.58} />
+      <Scrim from={0.6} />
       <View className='flex-row flex-wrap items-center justify-between px-2 pb-1.5'>
         <Text variant='tag'>{format.date(entry.date, 'shortDayMonth')}</Text>
         <StarCount rating={entry.rating} variant='tag' />

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, View } from 'react-native'
@@ -12,7 +13,6 @@ import Panel from '../Panel'
 import RoundButton from '../RoundButton'
 import Text from '../Text'
 import { colors } from '../theme'
-import WholePhoto from './WholePhoto'
 
 function Preparing() {
   const { t } = useTranslation()
@@ -67,13 +67,13 @@ export default function PhotoField({ uri, onPick }) {
     <>
       {status !== 'ok' && status !== 'cancelled' && <Problem status={status} />}
       {uri ? (
-        <View>
-          <WholePhoto uri={uri} narrowest={3 / 2} />
+        <Panel>
+          <Image source={{ uri }} style={{ aspectRatio: 3 / 2 }} cachePolicy='memory' />
           <View className='absolute bottom-2.5 right-2.5 flex-row gap-2'>
             <RoundButton {...library} surface={colors.smoke} />
             <RoundButton {...camera} surface={colors.smoke} />
           </View>
-        </View>
+        </Panel>
       ) : (
         <EmptyState title={t('journal.editor.start')} message={t('journal.editor.startHint')}>
           <Button {...library} />

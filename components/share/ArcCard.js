@@ -12,7 +12,7 @@ import CardMark from './CardMark'
 import CardTimes from './CardTimes'
 import { INKS } from './inks'
 
-const VEIL = [faded(colors.ground, 0.5), faded(colors.ground, 0.7)]
+const VEIL = [faded(colors.ridge, 0.55), faded(colors.ridge, 0.8)]
 
 /** The sun's path through the day. A story frames the photo, and a square lies over it. */
 export default function ArcCard({ card, photo, isStory }) {

@@ -12,7 +12,7 @@ export default function HorizonCard({ card, photo, isStory }) {
   return (
     <View className='flex-1 bg-ground'>
       {photo}
-      {photo && <Scrim from={isStory ? 0.55 : 0.42} />}
+      {photo && <Scrim from={isStory ? 0.5 : 0.36} />}
       <View className={`flex-1 px-9 ${isStory ? 'pt-24' : 'pt-8'}`}>
         {!photo && <DrawnSky event={card.event} />}
         <CardMark />

@@ -1,5 +1,5 @@
 // The browser's file chooser stands in for both the library and the camera. It reads no EXIF, so a
-// photo's time is its file's, and it has no position.
+// photo was taken just now, and has no position.
 
 import { launchImageLibraryAsync } from 'expo-image-picker'
 
@@ -7,8 +7,8 @@ async function chooseFile() {
   const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] })
   if (canceled) return { status: 'cancelled' }
 
-  const [{ uri, file }] = assets
-  return { status: 'ok', uri, bytes: file.size, moment: { at: file.lastModified } }
+  const [{ uri, fileSize }] = assets
+  return { status: 'ok', uri, bytes: fileSize, moment: { at: Date.now() } }
 }
 
 export const photoPicker = { fromLibrary: chooseFile, fromCamera: chooseFile }

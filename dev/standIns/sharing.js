@@ -1,8 +1,15 @@
 import { captureRef } from 'react-native-view-shot'
 
-// view-shot's browser build ignores `object-fit`, and would stretch the photo.
+// view-shot's browser build finds a font's baseline with an image, which Tailwind makes a block.
+document.head.append(
+  Object.assign(document.createElement('style'), {
+    textContent: 'body > div > img { display: inline }',
+  })
+)
+
+// It also ignores `object-fit`, and would stretch the photo.
 function cropByHand(image) {
-  const frame = image.parentElement.getBoundingClientRect()
+  const frame = image.offsetParent.getBoundingClientRect()
   const scale = Math.max(frame.width / image.naturalWidth, frame.height / image.naturalHeight)
   const [width, height] = [image.naturalWidth * scale, image.naturalHeight * scale]
   Object.assign(image.style, {

@@ -16,7 +16,7 @@ const SEEGRUBE = { ...placeCopy(INNSBRUCK), name: 'Seegrube', lat: 47.3064, lon:
 const EIBSEE = { name: 'Eibsee', lat: 47.4566, lon: 10.9732, timezone: 'Europe/Berlin' }
 const PLACES = [EIBSEE, SEEGRUBE, INNSBRUCK, SEEGRUBE, LISBON, SEEGRUBE, EIBSEE].map(placeCopy)
 
-/** A believable run of evenings, going back from September 2027, fewer of them in winter. */
+/** A believable run of evenings, going back from September 2027 in busy spells and quiet ones. */
 export function eveningEntries(count) {
   return Array.from({ length: count }, (_, number) => {
     const place = PLACES[number % PLACES.length]

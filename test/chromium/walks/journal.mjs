@@ -114,11 +114,15 @@ export default [
   },
   {
     name: 'shows each sync state',
-    saved: {
-      ...savedJournal(troubledEntries()),
-      'rimlight.account': { version: 1, state: { userId: 'walker', syncEnabled: true } },
-    },
-    async walk({ t, tap, see, shot }) {
+    saved: { ...savedJournal(troubledEntries()), 'dev.session': 'token' },
+    async walk({ page, api, t, tap, see, shot }) {
+      await page.route(`${api.url}/**`, (route) => route.abort())
+      await page.addInitScript(() => {
+        const state = { userId: 'walker', syncEnabled: true }
+        localStorage.setItem('rimlight.account', JSON.stringify({ version: 1, state }))
+      })
+      await page.reload()
+
       await tap(t('tabs.journal'), 'tab')
       await see(/^Aussicht/)
       await shot('sync-states')

@@ -39,8 +39,8 @@ export default [
       assert.deepEqual({ format, width, height }, { format: 'png', ...CARD_PIXELS.story })
       assert.ok((await sharp(png).stats()).entropy > 5, 'The picture is blank')
 
-      await page.goto(
-        `data:image/png;base64,${(await sharp(png).resize(540).toBuffer()).toString('base64')}`
+      await page.setContent(
+        `<img width="100%" src="data:image/png;base64,${png.toString('base64')}">`
       )
       await shot('exported')
     },
