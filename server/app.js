@@ -1,3 +1,4 @@
+import compress from '@fastify/compress'
 import helmet from '@fastify/helmet'
 import rateLimit from '@fastify/rate-limit'
 import swagger from '@fastify/swagger'
@@ -60,9 +61,18 @@ export function buildApp({
   })
   app.setErrorHandler(replyToError)
   app.setNotFoundHandler(replyToUnknownRoute)
-  sources.db.on('error', (error) => app.log.warn({ err: error }, 'Lost a database connection'))
+  // Otherwise a connection that is busy at shutdown stays open for another request, and holds it up.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1
+  })
 
-  app.register(helmet)
+  // The API serves no pages, and the plugin would build their policy anew for every request.
+  app.register(helmet, { contentSecurityPolicy: false })
+  app.register(compress, {
+    encodings: ['gzip'],
+    customTypes: /json|vector-tile/,
+    globalDecompression: false,
+  })
   app.register(rateLimit, { max: requestsPerMinute, timeWindow: MINUTE_MS })
   app.register(swagger, { openapi })
 

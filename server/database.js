@@ -6,8 +6,19 @@ import pg from 'pg'
 // The phone gives up after 10 s, so a request should fail well before that.
 const CONNECT_TIMEOUT_MS = 3000
 
-export function connect(databaseUrl) {
-  return new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECT_TIMEOUT_MS })
+// A lost connection fails its query, and the pool opens another. Left unheard, its error event would
+// also end the process.
+const ignore = () => {}
+
+export function connect(databaseUrl, { queryTimeoutMs } = {}) {
+  const options = {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
+  }
+  return new pg.Pool(options)
+    .on('error', ignore)
+    .on('connect', (client) => client.on('error', ignore))
 }
 
 /** Safe for several copies of the server to run at once: each waits for the lock. */
@@ -26,19 +37,15 @@ export function migrate(databaseUrl) {
 /** Runs `work(client)`, and keeps all that it wrote or none. */
 export async function inTransaction(db, work) {
   const client = await db.connect()
-  // A lost connection fails the next query. Unheard, its event would also end the process.
-  const ignore = () => {}
-  client.on('error', ignore)
   try {
     await client.query('begin')
     const result = await work(client)
     await client.query('commit')
+    client.release()
     return result
   } catch (error) {
-    await client.query('rollback').catch(ignore)
+    // This closes the connection, which rolls back even where a rollback could not be sent.
+    client.release(error)
     throw error
-  } finally {
-    client.off('error', ignore)
-    client.release()
   }
 }

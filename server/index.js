@@ -12,6 +12,9 @@ import { photoFolder } from './journal/photoFolder.js'
 import { readSettings } from './settings.js'
 import { openStreets } from './streets/streetsArchive.js'
 
+// A database that has stalled must not hold every connection for ever.
+const QUERY_TIMEOUT_MS = 30000
+
 async function openPhotoFolder(folder) {
   await mkdir(folder, { recursive: true })
   await access(folder, constants.W_OK)
@@ -20,7 +23,7 @@ async function openPhotoFolder(folder) {
 
 async function openDatabase(url) {
   await migrate(url)
-  return connect(url)
+  return connect(url, { queryTimeoutMs: QUERY_TIMEOUT_MS })
 }
 
 async function openSources(settings) {

@@ -35,6 +35,7 @@ export default function EmailStep({ typed, onType, onSent }) {
       />
       <Field
         label={t('account.emailStep.label')}
+        placeholder={t('account.emailStep.example')}
         hint={t('account.emailStep.hint')}
         error={problem && t(`account.problem.${problem}`)}
         value={typed}

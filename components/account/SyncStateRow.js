@@ -9,7 +9,7 @@ import { useAccount } from '../../stores/account'
 import { useClock } from '../../stores/clock'
 import { useDevice } from '../../stores/device'
 import { syncSummary } from '../../utils/sync/summary'
-import { capitalise } from '../../utils/text/format'
+import { dateAt, wallClock } from '../../utils/time/zones'
 import Icon from '../Icon'
 import ListRow from '../ListRow'
 import { colors } from '../theme'
@@ -24,19 +24,26 @@ const LOOKS = {
   tooLarge: { icon: 'alert-circle', color: colors.danger },
 }
 
+function lastSyncText(format, syncedAt, now, timezone) {
+  const wall = wallClock(syncedAt, timezone)
+  const day = format.day(wall.date, dateAt(now, timezone))
+  return format.t('account.lastSync', { day, time: format.clock(wall) })
+}
+
 /** Says how sync stands. A tap syncs at once, and retries whatever has failed. */
 export default function SyncStateRow() {
-  const { t, asOf } = useFormat()
+  const format = useFormat()
+  const { t } = format
   const services = useServices()
   const account = useAccount()
-  const now = useClock((clock) => clock.now)
   const timezone = useDevice((device) => device.timezone)
+  const now = useClock((clock) => clock.now)
   const { isBusy, attempt } = useAttempt()
   const { state, count } = syncSummary(useJournal().entries, account)
 
   const { icon, color, hasAdvice } = LOOKS[state]
   const advice = hasAdvice && t(`account.advice.${state}`)
-  const age = state === 'upToDate' && capitalise(asOf(account.syncedAt, now, timezone))
+  const age = state === 'upToDate' && lastSyncText(format, account.syncedAt, now, timezone)
 
   return (
     <ListRow

@@ -2,8 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises'
 
 import { roundTo } from '@rimlight/utils/numbers.js'
 import { MOST_FORECAST_DAYS } from '@rimlight/utils/sky/forecast.js'
-import { addDays } from '@rimlight/utils/time/dates.js'
-import { MINUTE_MS } from '@rimlight/utils/time/units.js'
+import { DAY_MS, MINUTE_MS } from '@rimlight/utils/time/units.js'
 import { dateAt } from '@rimlight/utils/time/zones.js'
 import { LRUCache } from 'lru-cache'
 
@@ -25,22 +24,24 @@ export function cellOf({ lat, lon }) {
   return { ...centre, key: `${centre.lat},${centre.lon}` }
 }
 
+const utcDate = (instant) => dateAt(instant, 'UTC')
+
+// A period is whole UTC dates, from the one that holds `first` to the one that holds `last`.
 function currentPeriod(now) {
-  const today = dateAt(now, 'UTC')
+  const today = Math.floor(now / DAY_MS) * DAY_MS
   return {
     key: 'current',
-    firstDate: addDays(today, -PAST_DAYS),
-    lastDate: addDays(today, MOST_FORECAST_DAYS - 1),
+    first: today - PAST_DAYS * DAY_MS,
+    last: today + (MOST_FORECAST_DAYS - 1) * DAY_MS,
   }
 }
 
 function periodCovering({ from, until }, now) {
   const current = currentPeriod(now)
-  if (from >= Date.parse(current.firstDate)) return current
+  if (from >= current.first) return current
 
-  const firstDate = dateAt(from, 'UTC')
-  const lastDate = dateAt(Math.min(until, Date.parse(current.lastDate)), 'UTC')
-  return { key: `${firstDate}/${lastDate}`, firstDate, lastDate }
+  const last = Math.min(until, current.last)
+  return { key: `${utcDate(from)}/${utcDate(last)}`, first: from, last }
 }
 
 /**
@@ -58,7 +59,8 @@ export function createForecastCache({ db, weather, now, log }) {
     if (saved) held.set(key, saved)
     if (isFresh(saved)) return
 
-    const forecast = { fetchedAt: now(), hours: await weather.hours(cell, period) }
+    const dates = { firstDate: utcDate(period.first), lastDate: utcDate(period.last) }
+    const forecast = { fetchedAt: now(), hours: await weather.hours(cell, dates) }
     // A source that has lost its model files still answers, with nothing.
     if (saved && forecast.hours.length === 0) return
     await saveForecast(db, cell, period, forecast)

@@ -57,10 +57,10 @@ function excerpt({ fetchedAt, hours }, { from, until }) {
 }
 
 export default async function forecastRoutes(app, { forecasts }) {
-  // Writing out 400 hours costs more than all the rest of a request, and a town asks for the same.
+  // Writing out and zipping 400 hours is most of a request's cost, and a whole town asks for the same.
   const bodies = new LRUCache({ max: BODIES_IN_MEMORY })
 
-  app.get('/forecast', { schema }, async ({ query, headers }, reply) => {
+  app.get('/forecast', { schema, compress: false }, async ({ query, headers }, reply) => {
     const span = spanOf(query)
     const forecast = await forecasts.covering(query, span)
 

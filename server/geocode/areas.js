@@ -1,4 +1,4 @@
-import { plainWords } from './searchKey.js'
+import { plainWords } from '@rimlight/utils/text/plainWords.js'
 
 const APP_LANGUAGES = ['en', 'fr', 'es']
 

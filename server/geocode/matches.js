@@ -11,6 +11,7 @@ const MOST_CANDIDATES = 100
 const LAST_CHARACTER = '\u{10FFFF}'
 
 const DETAILS = `id, key, is_main as "isMain", fame, name, region, country, lat, lon, timezone, kind`
+const IN_AREAS = '($1::text[] is null or area in (select unnest($1)))'
 const JOINS = 'join places on places.id = place_id join areas on areas.code = places.area'
 
 /** The areas that have a term beginning with each of the words. */
@@ -28,12 +29,12 @@ export async function namesBeginning(db, { name, areas }) {
     `select ${DETAILS} from (
        select names.* from generate_series(0, ${TOP_TIER}) as wanted, lateral (
          select * from place_names
-         where tier = wanted and key between $1 and $2 and ($3::text[] is null or area = any($3))
+         where tier = wanted and key between $2 and $3 and ${IN_AREAS}
          order by key limit ${NAMES_PER_TIER}
        ) as names
-       order by key = $1 desc, tier + is_main::int desc limit ${MOST_CANDIDATES}
+       order by key = $2 desc, tier + is_main::int desc limit ${MOST_CANDIDATES}
      ) as candidates ${JOINS}`,
-    [name, lastKey, areas]
+    [areas, name, lastKey]
   )
   return rows.map((row) => ({ ...row, match: row.key === name ? 'exact' : 'start' }))
 }
@@ -41,11 +42,14 @@ export async function namesBeginning(db, { name, areas }) {
 export async function namesMistyped(db, { name, areas }) {
   const { rows } = await db.query(
     `select ${DETAILS} from (
-       select * from place_names
-       where key = any($1) and ($2::text[] is null or area = any($2))
+       select names.* from unnest($2::text[]) as spelling, lateral (
+         select * from place_names
+         where key = spelling and ${IN_AREAS}
+         order by is_main desc, tier desc limit ${MOST_CANDIDATES}
+       ) as names
        order by tier desc limit ${MOST_CANDIDATES}
      ) as candidates ${JOINS}`,
-    [oneSlipFrom(name), areas]
+    [areas, oneSlipFrom(name)]
   )
   return rows.map((row) => ({ ...row, match: 'typo' }))
 }

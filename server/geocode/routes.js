@@ -1,10 +1,10 @@
+import { LONGEST_QUERY_CHARACTERS } from '@rimlight/utils/places/query.js'
+
 import { KINDS } from './kinds.js'
 import { nearestTown } from './nearestTown.js'
 import { searchPlaces } from './search.js'
 import { HttpError } from '../errors.js'
 import { latitude, listOf, longitude, nullable, object, text } from '../schemas.js'
-
-const LONGEST_QUERY_CHARACTERS = 200
 
 const schema = {
   summary: 'Places that match `q`, or the town nearest to `lat` and `lon`',

@@ -1,5 +1,7 @@
+import { plainWords } from '@rimlight/utils/text/plainWords.js'
+
 import { areasCalled, namesBeginning, namesMistyped } from './matches.js'
-import { plainWords, searchKey } from './searchKey.js'
+import { searchKey } from './searchKey.js'
 
 const MOST_RESULTS = 8
 // Enough for "New South Wales, Australia".

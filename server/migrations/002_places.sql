@@ -30,7 +30,7 @@ create table places (
 create index on places using gist (town_point) where town_point is not null;
 
 -- One row for each name of a place. It repeats the area and the whole part of the fame, so that a
--- search can choose its candidates from an index alone.
+-- search can choose its candidates before any join.
 create table place_names (
   key text collate "C" not null,
   place_id integer not null,
@@ -40,4 +40,4 @@ create table place_names (
 );
 
 create index on place_names (key);
-create index on place_names (tier, key) include (area);
+create index on place_names (tier, key);
