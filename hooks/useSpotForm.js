@@ -2,34 +2,30 @@ import { useState } from 'react'
 
 import useFormat from './useFormat'
 import { usePlaces } from '../stores/places'
-import {
-  EMPTY_FORM,
-  formOf,
-  MOST_CHARACTERS,
-  readSpotForm,
-  spreadPosition,
-} from '../utils/places/spotForm'
+import { MOST_CHARACTERS, readSpotForm, spreadPosition } from '../utils/places/spotForm'
 
-/** The form for a Spot, or for a new one. `read()` gives its values, or shows what is wrong. */
-export default function useSpotForm(spot) {
+/** A Spot's form, starting from a `draft`. `read()` gives its values, or shows what is wrong. */
+export default function useSpotForm({ spot, draft, onChange }) {
   const { t, language } = useFormat()
-  const [initial] = useState(spot ? formOf(spot) : EMPTY_FORM)
-  const [form, setForm] = useState(initial)
+  const [form, setForm] = useState(draft)
   const [problems, setProblems] = useState({})
 
   function change(field, text) {
     const typed = { ...form, [field]: text }
     const isCoordinate = field === 'lat' || field === 'lon'
     const isPasted = Math.abs(text.length - form[field].length) > 1
+    const changed = isCoordinate && isPasted ? spreadPosition(typed, field, language) : typed
 
-    setForm(isCoordinate && isPasted ? spreadPosition(typed, field, language) : typed)
+    setForm(changed)
     setProblems({ ...problems, ...(isCoordinate ? { lat: null, lon: null } : { [field]: null }) })
+    onChange(changed)
   }
 
   function fieldProps(field) {
     const problem = problems[field]
     return {
       label: t(`spots.form.${field}`),
+      placeholder: t(`spots.example.${field}`),
       value: form[field],
       error: problem && t(`spots.problem.${problem}`, { most: MOST_CHARACTERS[field] }),
       onChangeText: (text) => change(field, text),
@@ -43,6 +39,5 @@ export default function useSpotForm(spot) {
     return result.values
   }
 
-  const hasChanges = Object.keys(form).some((field) => form[field] !== initial[field])
-  return { fieldProps, read, hasChanges }
+  return { fieldProps, read }
 }

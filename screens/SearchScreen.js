@@ -13,11 +13,15 @@ import useOpenToday from '../hooks/useOpenToday'
 import { clearRecents } from '../stores/recents'
 import { readQuery } from '../utils/places/query'
 
-/** A choice goes back, or on to Today given `opensToday` by a screen that shows no active place. */
+/**
+ * The chosen place becomes the active one, and the screen goes back or, with `opensToday`, on to
+ * Today. With `returnsTo`, the place is only handed to the screen of that name.
+ */
 export default function SearchScreen({ navigation, route }) {
   const { t, language } = useFormat()
   const choosePlace = useChoosePlace()
   const openToday = useOpenToday()
+  const { opensToday, returnsTo } = route.params ?? {}
   const [text, setText] = useState('')
   const query = readQuery(text, language)
   const { spots, recents, results, status, retry } = useFoundPlaces(query)
@@ -25,11 +29,12 @@ export default function SearchScreen({ navigation, route }) {
   const [first] = [...known, ...results]
 
   async function choose(place) {
-    await choosePlace(place)
-    // A second quick tap must not leave a second screen.
+    if (!returnsTo) await choosePlace(place)
+    // A second quick tap must not close the screen underneath too.
     if (!navigation.isFocused()) return
 
-    if (route.params?.opensToday) openToday()
+    if (returnsTo) navigation.popTo(returnsTo, { place }, { merge: true })
+    else if (opensToday) openToday()
     else navigation.goBack()
   }
 

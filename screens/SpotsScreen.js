@@ -22,7 +22,7 @@ export default function SpotsScreen({ navigation }) {
 
   const editButton = isEditing
     ? { icon: 'checkmark', label: t('spots.done'), surface: colors.action, color: colors.ground }
-    : { icon: 'pencil', label: t('spots.editList') }
+    : { icon: 'create-outline', label: t('spots.editList') }
 
   const actions = (
     <>

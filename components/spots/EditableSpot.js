@@ -16,7 +16,11 @@ export default function EditableSpot({ row: { site, sunset, awayM }, onEdit, onD
     <Panel className='min-h-[88px] flex-row items-center gap-3 p-3.5'>
       <SpotSummary site={site} sky={sunset.sky} awayM={awayM} />
       <View className='flex-row gap-1.5'>
-        <RoundButton icon='pencil' label={t('spots.editNamed', { name })} onPress={onEdit} />
+        <RoundButton
+          icon='create-outline'
+          label={t('spots.editNamed', { name })}
+          onPress={onEdit}
+        />
         <RoundButton
           icon='trash'
           label={t('spots.deleteNamed', { name })}

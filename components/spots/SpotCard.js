@@ -1,3 +1,4 @@
+import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import SpotSummary from './SpotSummary'
@@ -16,17 +17,27 @@ const BOTTOM_MIDDLE = { x: 0.75, y: 1 }
 export default function SpotCard({ row, isBest, onEdit, onDelete }) {
   const { t } = useTranslation()
   const openToday = useOpenToday()
+  const isSwiping = useRef(false)
   const { site, sunset, isTomorrow, awayM } = row
   const { color } = skyLook(sunset.sky)
   const bestMark = isTomorrow ? t('spots.bestTomorrow') : t('spots.bestTonight')
 
+  function noteSwiping(isOutOfPlace) {
+    isSwiping.current = isOutOfPlace
+  }
+
+  // Letting go after a swipe is no tap.
+  function open() {
+    if (!isSwiping.current) openToday({ place: site.place })
+  }
+
   return (
-    <SwipeToDelete onDelete={onDelete}>
+    <SwipeToDelete onSwiping={noteSwiping} onDelete={onDelete}>
       <Panel
         className='min-h-[88px] flex-row items-center gap-3 p-3.5'
         style={isBest && { borderColor: faded(color, 0.45) }}
         accessibilityHint={t('spots.opensToday')}
-        onPress={() => openToday({ place: site.place })}
+        onPress={open}
         onLongPress={onEdit}
       >
         {isBest && (

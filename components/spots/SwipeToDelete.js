@@ -9,7 +9,8 @@ import { colors } from '../theme'
 // Further than a thumb strays while it scrolls.
 const DELETING_SWIPE_PX = 120
 
-export default function SwipeToDelete({ onDelete, children }) {
+/** Deletes a panel that is swiped away to the left. `onSwiping` tells when it is out of place. */
+export default function SwipeToDelete({ onSwiping, onDelete, children }) {
   const { t } = useTranslation()
 
   const renderUnderside = () => (
@@ -28,9 +29,11 @@ export default function SwipeToDelete({ onDelete, children }) {
     <Swipeable
       rightThreshold={DELETING_SWIPE_PX}
       renderRightActions={renderUnderside}
+      onSwipeableOpenStartDrag={() => onSwiping(true)}
+      onSwipeableClose={() => onSwiping(false)}
       onSwipeableOpen={onDelete}
     >
-      {children}
+      <View className='rounded-panel bg-panel'>{children}</View>
     </Swipeable>
   )
 }

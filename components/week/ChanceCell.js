@@ -10,8 +10,11 @@ import skyLook from '../sky/skyLook'
 import Text from '../Text'
 import { colors } from '../theme'
 
-// Under this width, two rings and two 12-hour times do not fit a row at their full size.
+// Under this width, two rings and two times do not fit a row at their full size.
 const NARROW_SCREEN_PX = 375
+
+// "12:20 AM +1" needs a second line here.
+const breakable = (text) => text.replace(/\u00a0/g, ' ')
 
 /** One sunrise or sunset in the week's table. */
 export default function ChanceCell({ chance, isBest, isLoading }) {
@@ -37,12 +40,10 @@ export default function ChanceCell({ chance, isBest, isLoading }) {
       <ChanceRing chance={chance} size={isNarrow ? 34 : 40} />
       <View className='flex-1'>
         <Text
-          variant={isNarrow ? 'strong' : 'heading'}
+          variant={isNarrow || !format.clock24 ? 'strong' : 'heading'}
           color={chance.isOver ? colors.muted : colors.ink}
-          numberOfLines={1}
-          adjustsFontSizeToFit
         >
-          {chanceTime(chance, format)}
+          {breakable(chanceTime(chance, format))}
         </Text>
         {isLoading ? (
           <Skeleton className='mt-1.5 h-2.5 w-10' />

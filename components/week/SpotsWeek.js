@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, RefreshControl, View } from 'react-native'
 
@@ -25,9 +25,9 @@ export default function SpotsWeek({ place }) {
   const today = useToday(place)
   const { now } = useClock()
   const [side, setSide] = useState('pm')
+  const weeks = useMemo(() => sites.map((site) => weekAt(site, today, now)), [sites, today, now])
   if (sites.length === 0) return <NoSpots onSearch={() => navigation.navigate('Search')} />
 
-  const weeks = sites.map((site) => weekAt(site, today, now))
   const best = bestOf(weeks)
   const sides = ['am', 'pm'].map((value) => ({ value, label: t(`week.sides.${value}`) }))
 

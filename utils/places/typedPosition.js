@@ -10,6 +10,8 @@ const BARE_COMMA = /,/g
 // Three times a position written out in full.
 const LONGEST_POSITION = 200
 
+const firstFilled = (lists) => lists.find((list) => list.length > 0) ?? []
+
 function looksLikeCoordinates(text) {
   const unlabelled = text.replace(/lat |lon /g, '')
   const hasOnlyTheirSigns = /^[\d nsewo°'":.,;/+-]+$/.test(unlabelled)
@@ -40,10 +42,12 @@ function readingsCutAt(text, gap) {
 }
 
 function readingsOf(text) {
-  const readings = GAPS.map((gap) => readingsCutAt(text, gap)).find(({ length }) => length > 0)
-  if (readings) return readings
-  // "52,52" is one number to half the world.
-  return readAngle(text) ? [] : readingsCutAt(text, BARE_COMMA)
+  // "N 52 31.2" is a latitude alone, and "52,52" is one number to half the world.
+  const loneAngle = readAngle(text)
+  if (loneAngle?.axis) return []
+
+  const gaps = loneAngle ? GAPS : [...GAPS, BARE_COMMA]
+  return firstFilled(gaps.map((gap) => readingsCutAt(text, gap)))
 }
 
 function checked(position) {
@@ -54,9 +58,9 @@ function checked(position) {
 function readPair(text) {
   // Wikipedia gives the same position several times over, with slashes between.
   const [firstPart] = text.split(' / ')
-  const readings = [text, firstPart].map(readingsOf).find(({ length }) => length > 0)
+  const readings = firstFilled([text, firstPart].map(readingsOf))
 
-  if (!readings) return { problem: readAngle(text) ? 'incomplete' : 'unreadable' }
+  if (readings.length === 0) return { problem: readAngle(text) ? 'incomplete' : 'unreadable' }
   return readings.length === 1 ? checked(readings[0]) : { problem: 'ambiguous' }
 }
 

@@ -26,13 +26,15 @@ export function weekAt(site, today, now) {
   return { site, am: chancesOf(site, dates, 'am', now), pm: chancesOf(site, dates, 'pm', now) }
 }
 
-function bestChance(chances) {
-  const open = chances.filter(({ sky, isOver }) => sky && !isOver)
-  if (open.length === 0) return null
+// Of two equal skies the sooner wins, since its forecast is the surer.
+function compareChances(a, b) {
+  return compareSkies(a?.sky, b?.sky) || (a && b ? a.at - b.at : 0)
+}
 
-  // Of two equal skies the sooner wins, since its forecast is the surer.
-  const compare = (a, b) => compareSkies(a.sky, b.sky) || a.at - b.at
-  return open.reduce((best, chance) => (compare(chance, best) < 0 ? chance : best))
+function bestChance(chances) {
+  return chances
+    .filter(({ sky, isOver }) => sky && !isOver)
+    .reduce((best, chance) => (compareChances(chance, best) < 0 ? chance : best), null)
 }
 
 /** The best morning and evening still to come in any of these weeks. Null where none has a score. */
@@ -46,7 +48,7 @@ export function bestOf(weeks) {
 /** The weeks in the order of their best morning ('am') or evening ('pm'). */
 export function bestFirst(weeks, side) {
   return weeks
-    .map((week) => ({ week, sky: bestChance(week[side])?.sky }))
-    .sort((a, b) => compareSkies(a.sky, b.sky))
+    .map((week) => ({ week, best: bestChance(week[side]) }))
+    .sort((a, b) => compareChances(a.best, b.best))
     .map(({ week }) => week)
 }

@@ -27,14 +27,11 @@ function shadowPath([x, y, width, depth, length]) {
 export default function ShadowMapGlimpse() {
   return (
     <Svg width='100%' height='100%' viewBox='0 0 360 164' preserveAspectRatio='xMinYMid slice'>
-      <Rect width={360} height={164} fill={colors.band.golden} opacity={0.8} />
+      <Rect width={360} height={164} fill={colors.band.golden} opacity={0.62} />
       <G transform='rotate(-8 180 82)'>
-        <Path d={BUILDINGS.map(shadowPath).join(' ')} fill={colors.band.night} opacity={0.75} />
+        <Path d={BUILDINGS.map(shadowPath).join(' ')} fill={colors.band.night} opacity={0.9} />
         {BUILDINGS.map(([x, y, width, depth]) => (
-          <G key={`${x} ${y}`}>
-            <Rect x={x} y={y} width={width} height={depth} fill={colors.ridge} />
-            <Path d={`M${x} ${y} v${depth}`} stroke={colors.sunlight} strokeWidth={2} />
-          </G>
+          <Rect key={x} x={x} y={y} width={width} height={depth} fill={colors.sunlight} />
         ))}
       </G>
       <SunDisc x={32} y={66} radius={13} />
