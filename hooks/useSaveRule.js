@@ -1,17 +1,31 @@
+import { useTranslation } from 'react-i18next'
+
 import useServices from './useServices'
 import { scheduleAlerts } from '../jobs/alerts'
 import { saveRule } from '../stores/rules'
+import { showToast } from '../stores/toast'
 
-/** Gives a function that saves a rule, then asks for any permission that it needs and lacks. */
+/**
+ * Gives a function that saves a rule, then asks for any permission that it needs and lacks.
+ * `withToast` is for a screen other than Alerts, where nothing else would show the outcome.
+ */
 export default function useSaveRule() {
+  const { t } = useTranslation()
   const services = useServices()
-  const { notifications, alarms } = services
+  const { notifications, alarms, links } = services
 
-  return async function save(rule) {
+  function toastFor(permission) {
+    if (permission === 'granted') return { message: t('alerts.saved') }
+    const action = { label: t('common.openSettings'), onPress: links.openSettings }
+    return { message: t('alerts.banner.notificationsOff'), action }
+  }
+
+  return async function save(rule, { withToast = false } = {}) {
     saveRule(rule)
 
-    await notifications.requestPermission()
+    const permission = await notifications.requestPermission()
     if (rule.isAlarm && (await alarms.getAccess()) === 'undetermined') await alarms.requestAccess()
     await scheduleAlerts(services)
+    if (withToast) showToast(toastFor(permission))
   }
 }

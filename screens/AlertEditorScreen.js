@@ -15,7 +15,7 @@ import useAlertInputs from '../hooks/useAlertInputs'
 import useLeaveGuard from '../hooks/useLeaveGuard'
 import useRuleDraft from '../hooks/useRuleDraft'
 import useSaveRule from '../hooks/useSaveRule'
-import { removeRule, saveRule } from '../stores/rules'
+import { findRule, removeRule, restoreRule } from '../stores/rules'
 import { showToast } from '../stores/toast'
 import { placeIdOf } from '../utils/alerts/rule'
 import { hasLostItsSpot } from '../utils/alerts/ruleStatus'
@@ -31,13 +31,17 @@ export default function AlertEditorScreen({ route }) {
   const canSave = rule.weekdays.length > 0 && !hasLostItsSpot(rule, sites)
 
   function save() {
-    saveAndAsk({ ...rule, enabled: true })
+    const isFromToday = route.params?.phase !== undefined
+    saveAndAsk({ ...rule, enabled: true }, { withToast: isFromToday })
     leave()
   }
 
   function remove() {
-    removeRule(opened.id)
-    const undo = { label: t('common.undo'), onPress: () => saveRule(opened) }
+    // A second tap can land while the screen slides away.
+    if (!findRule(rule.id)) return
+
+    const removed = removeRule(rule.id)
+    const undo = { label: t('common.undo'), onPress: () => restoreRule(removed) }
     showToast({ message: t('alerts.deleted'), action: undo })
     leave()
   }

@@ -33,8 +33,16 @@ export function saveRule(rule) {
   }
 }
 
+/** `restoreRule` undoes this with what it returns. */
 export function removeRule(id) {
-  changeRules((rules) => rules.filter((rule) => rule.id !== id))
+  const { rules } = useRules.getState()
+  const index = rules.findIndex((rule) => rule.id === id)
+  useRules.setState({ rules: rules.filter((rule) => rule.id !== id) })
+  return { rule: rules[index], index }
+}
+
+export function restoreRule({ rule, index }) {
+  changeRules((rules) => [...rules.slice(0, index), rule, ...rules.slice(index)])
 }
 
 export function setRulesEnabled(ids, enabled) {

@@ -1,5 +1,6 @@
 export default {
   add: 'New alert',
+  saved: 'Alert saved.',
   deleted: 'Alert deleted.',
   before: {
     blueAM: '{{offset}} before morning blue hour',

@@ -1,5 +1,6 @@
 export default {
   add: 'Nuevo aviso',
+  saved: 'Aviso guardado.',
   deleted: 'Aviso eliminado.',
   before: {
     blueAM: '{{offset}} antes de la hora azul de la mañana',

@@ -1,5 +1,6 @@
 export default {
   add: 'Nouvelle alerte',
+  saved: 'Alerte enregistrée.',
   deleted: 'Alerte supprimée.',
   before: {
     blueAM: '{{offset}} avant l’heure bleue du matin',

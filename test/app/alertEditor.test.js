@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { showPlace } from '../../stores/places'
 import { fakeAlarms } from '../fakes/alarms'
 import { fakeApi } from '../fakes/api'
+import { fakeNotifications } from '../fakes/notifications'
 import { fakeDialogs } from '../fakes/phone'
 import { FLAT, WESTERN_RIDGE } from '../fixtures/horizons'
 import { asSpot, INNSBRUCK, LISBON, LONDON, TOKYO } from '../fixtures/places'
@@ -179,8 +180,8 @@ describe('a routine alarm', () => {
 })
 
 describe('"Remind me" on Today', () => {
-  async function remindOfGoldenHour() {
-    const services = await openApp({ here: LONDON })
+  async function remindOfGoldenHour(options) {
+    const services = await openApp({ here: LONDON, ...options })
     fireEvent.press(screen.getAllByRole('button', { name: /Golden hour/ }).at(-1))
     await tap('Remind me')
     return services
@@ -191,6 +192,13 @@ describe('"Remind me" on Today', () => {
     await tap('Save')
 
     expect(pendingTimes(notifications)[0]).toBe('2027-03-20 16:59')
+  })
+
+  test('says so if the alert cannot be delivered', async () => {
+    await remindOfGoldenHour({ notifications: fakeNotifications({ permission: 'denied' }) })
+    await tap('Save')
+
+    expect(screen.getByText(/Notifications are off/)).toBeOnTheScreen()
   })
 
   test('has an unsaved place saved as a Spot first', async () => {

@@ -5,7 +5,7 @@ import { changeSettings } from '../../stores/settings'
 import { deleteSpot, restoreSpot } from '../../stores/spots'
 import { solarDay } from '../../utils/sun/solarDay'
 import { datesFrom } from '../../utils/time/dates'
-import { HOUR_MS, MINUTE_MS, roundToMinute } from '../../utils/time/units'
+import { MINUTE_MS, roundToMinute } from '../../utils/time/units'
 import { fakeAlarms } from '../fakes/alarms'
 import { fakeApi } from '../fakes/api'
 import { fakeNotifications } from '../fakes/notifications'
@@ -16,6 +16,8 @@ import { pendingAlerts, pendingTimes, storeRules } from '../support/alerts'
 import { leaveApp, openApp, passTime, resumeApp, tap } from '../support/app'
 
 const SUNRISE_ALARM = { phase: 'sunrise', offsetMin: 0, isAlarm: true }
+// London's first sunset alert is due at 17:43.
+const JUST_BEFORE = '2027-03-20T17:42Z'
 const LISBON_SPOT = asSpot(LISBON)
 
 async function openAlerts(rules, options) {
@@ -26,7 +28,7 @@ async function openAlerts(rules, options) {
 }
 
 async function switchRule(isOn) {
-  fireEvent(screen.getByRole('switch'), 'valueChange', isOn)
+  fireEvent(screen.getByLabelText(/before sunset$/), 'valueChange', isOn)
   await passTime()
 }
 
@@ -50,16 +52,19 @@ test('acceptance check 4: alert scheduling', async () => {
 })
 
 test('acceptance check 5: score threshold', async () => {
-  const { notifications } = await openAlerts([{ minScore: 75 }], { api: fakeApi({ sky: FAIR_40 }) })
-  await passTime(HOUR_MS)
+  const { notifications } = await openAlerts([{ minScore: 75 }], {
+    at: JUST_BEFORE,
+    api: fakeApi({ sky: FAIR_40 }),
+  })
+  await passTime(2 * MINUTE_MS)
 
   expect(notifications.fired()).toEqual([])
   expect(screen.getByText('Below 75')).toBeOnTheScreen()
 })
 
 test('the same alert arrives under a sky of 80', async () => {
-  const { notifications } = await openAlerts([{ minScore: 75 }])
-  await passTime(HOUR_MS)
+  const { notifications } = await openAlerts([{ minScore: 75 }], { at: JUST_BEFORE })
+  await passTime(2 * MINUTE_MS)
 
   expect(notifications.fired()).toHaveLength(1)
 })
@@ -87,11 +92,19 @@ describe('the list', () => {
     expect(screen.getByText('Here (London) · Mon, Wed')).toBeOnTheScreen()
   })
 
+  test('leads with the soonest alert of all', async () => {
+    await openAlerts([SUNRISE_ALARM, {}])
+
+    expect(screen.getByRole('button', { name: /Next alert/ })).toHaveTextContent(
+      /17:43TodaySunset 18:13 · London/
+    )
+  })
+
   test('moves a rule on to its next time once it has fired', async () => {
-    await openAlerts([{}])
+    await openAlerts([{}], { at: JUST_BEFORE })
     expect(screen.getByText('Today, 17:43')).toBeOnTheScreen()
 
-    await passTime(HOUR_MS)
+    await passTime(2 * MINUTE_MS)
     expect(screen.getByText('Tomorrow, 17:45')).toBeOnTheScreen()
   })
 

@@ -22,7 +22,12 @@ function Firing({ day, site, now }) {
 
   return (
     <View className='w-1/3 pr-1'>
-      <Text variant='time' numberOfLines={1} adjustsFontSizeToFit isTabular>
+      <Text
+        variant={format.clock24 ? 'time' : 'heading'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        isTabular
+      >
         {firingTimeText(day, site, format)}
       </Text>
       <Text variant='caption' numberOfLines={1} adjustsFontSizeToFit>

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import useFormat from '../../../hooks/useFormat'
+import { usePlaces } from '../../../stores/places'
 import { placeIdOf, withPlace } from '../../../utils/alerts/rule'
 import { placeText } from '../../../utils/alerts/ruleText'
 import ListRow from '../../ListRow'
@@ -13,6 +14,7 @@ export default function PlaceRows({ rule, sites, onChange }) {
   const { t } = useTranslation()
   const format = useFormat()
   const [isChoosing, setIsChoosing] = useState(false)
+  const hasLocation = usePlaces(({ fixZone }) => fixZone !== null)
   const places = Object.values(sites).map(({ place }) => place)
   const site = sites[placeIdOf(rule)]
   const followsHere = rule.placeId === null
@@ -27,7 +29,7 @@ export default function PlaceRows({ rule, sites, onChange }) {
     <>
       <RowGroup
         title={t('alerts.editor.place')}
-        note={followsHere && t('alerts.editor.followsHere')}
+        note={followsHere && hasLocation && t('alerts.editor.followsHere')}
       >
         <ListRow
           icon={followsHere ? 'navigate' : 'star'}
