@@ -3,7 +3,7 @@ import { existsSync, readFileSync } from 'node:fs'
 import path from 'node:path'
 import { test } from 'node:test'
 
-import { readAndroidModule } from './support/androidModule.mjs'
+import { captured, readAndroidModule } from './support/androidModule.mjs'
 import { elementsIn, PHONE_RES, readXml } from './support/androidXml.mjs'
 import { prebuild } from './support/prebuild.mjs'
 import { run } from './support/tools.mjs'
@@ -16,7 +16,6 @@ const watch = await readAndroidModule('targets/wear')
 const shortcuts = elementsIn(await readXml(`${PHONE_RES}/xml/glance_shortcuts.xml`))
 
 const read = (file) => readFileSync(path.join(project, file), 'utf8')
-const captured = (text, pattern) => [...text.matchAll(pattern)].map(([, first]) => first)
 const valuesOf = (elements, name) => elements.flatMap(({ attributes }) => attributes[name] ?? [])
 
 for (const name of [':glance-core', ':wear']) {

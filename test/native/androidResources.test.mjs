@@ -57,6 +57,24 @@ for (const [name, module] of Object.entries({ phone, watch })) {
   })
 }
 
+for (const [language, folder] of Object.entries(VALUES_FOLDERS)) {
+  const { default: screen } = await import(`../../localization/${language}/widgets.js`)
+  const textOf = (name) =>
+    valuesIn(phone, folder).find(({ attributes }) => attributes.name === name).text
+
+  test(`the widget picker and the app give the widgets the same names in ${language}`, () => {
+    assert.deepEqual(screen.names, {
+      nextLight: textOf('glance_next_light'),
+      sky: textOf('glance_sky'),
+      sunTracker: textOf('glance_sun_tracker'),
+    })
+  })
+
+  test(`the app calls the listening shortcut by its label in ${language}`, () => {
+    assert.ok(screen.ask.note.android.includes(textOf('glance_shortcut_ask')))
+  })
+}
+
 test('no resource is unused', () => {
   const used = new Set([...phone.used, ...watch.used, 'xml/glance_shortcuts'])
 

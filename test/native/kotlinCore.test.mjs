@@ -2,6 +2,7 @@
 
 import './kotlin/countdown.mjs'
 import './kotlin/files.mjs'
+import './kotlin/references.mjs'
 import './kotlin/schedule.mjs'
 import './kotlin/voice.mjs'
 import './kotlin/watch.mjs'

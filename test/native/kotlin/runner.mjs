@@ -11,7 +11,8 @@ import { HIDDEN_68, steadyForecast } from '../../fixtures/skies.js'
 import { run, scratchFolder } from '../support/tools.mjs'
 
 const { GSON_JAR = '/usr/share/java/gson.jar' } = process.env
-const SOURCES = ['modules/glance-android/core/src', 'test/native/kotlin/Runner.kt']
+export const CORE = 'modules/glance-android/core/src'
+const SOURCES = [CORE, 'test/native/kotlin/Runner.kt']
 // The version that React Native builds with.
 const KOTLIN_VERSION = [
   '-language-version',
@@ -24,13 +25,13 @@ const KOTLIN_VERSION = [
 export const BUILT_AT = Date.parse('2027-09-23T08:00Z') / 1000
 
 const scratch = scratchFolder()
-const classes = path.join(scratch, 'classes')
+export const CLASSES = path.join(scratch, 'classes')
 
 assert.ok(existsSync(GSON_JAR), `The Kotlin core needs Gson. Set GSON_JAR: it is not ${GSON_JAR}.`)
-run('kotlinc', [...SOURCES, ...KOTLIN_VERSION, '-Werror', '-classpath', GSON_JAR, '-d', classes])
+run('kotlinc', [...SOURCES, ...KOTLIN_VERSION, '-Werror', '-classpath', GSON_JAR, '-d', CLASSES])
 
 export function runLines(command, input) {
-  const classpath = [classes, GSON_JAR].join(path.delimiter)
+  const classpath = [CLASSES, GSON_JAR].join(path.delimiter)
   return run('kotlin', ['-classpath', classpath, 'RunnerKt', command], { input })
 }
 

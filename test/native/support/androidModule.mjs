@@ -8,6 +8,11 @@ import { projectFiles, ROOT } from './tools.mjs'
 
 const read = (file) => readFileSync(path.join(ROOT, file), 'utf8')
 
+export const kotlinSources = (folder) => projectFiles(`${folder}/*.kt`).map(read)
+
+/** The first group of each match. */
+export const captured = (text, pattern) => [...text.matchAll(pattern)].map(([, first]) => first)
+
 /** The `type/name` of each match, for a pattern that captures the two. */
 const namesIn = (text, pattern) =>
   [...text.matchAll(pattern)].map(([, type, name]) => `${type}/${name}`)
@@ -34,7 +39,7 @@ export async function readAndroidModule(folder) {
     ...[`${folder}/src/main/res`, ...moreRes].map((res) => `${res}/*.xml`)
   )
   const resources = await Promise.all(resourceFiles.map(readResource))
-  const sources = projectFiles(`${folder}/*.kt`).map(read)
+  const sources = kotlinSources(folder)
   const manifestFile = `${folder}/src/main/AndroidManifest.xml`
   const xmlTexts = [read(manifestFile), ...resources.map(({ text }) => text)]
 
