@@ -1,4 +1,5 @@
 import { createHorizonCache } from './cache.js'
+import { HttpError } from '../errors.js'
 import { errorReply, latitude, longitude, object } from '../schemas.js'
 
 const schema = {
@@ -25,8 +26,9 @@ const schema = {
 export default async function horizonRoutes(app, { db, terrain, now }) {
   const horizons = terrain && createHorizonCache({ db, terrain, now })
 
-  app.get('/horizon', { schema }, async ({ query }, reply) => {
+  app.get('/horizon', { schema }, async ({ query }) => {
     const horizon = await horizons?.at(query)
-    return horizon ?? reply.code(404).send({ message: 'No terrain data here' })
+    if (!horizon) throw new HttpError(404, 'There is no terrain data here.')
+    return horizon
   })
 }

@@ -17,6 +17,8 @@ export const UNKNOWN = { size: 0 }
 export function createTerrain({ id, credit, zooms, readTile }) {
   const tiles = new LRUCache({
     max: MOST_DECODED_TILES,
+    // A slow read that is evicted on the way must still reach the ray that waits for it.
+    ignoreFetchAbort: true,
     fetchMethod: (key) => readTile(...key.split('/').map(Number)),
   })
   return { id, credit, zooms, tile: (zoom, column, row) => tiles.fetch(`${zoom}/${column}/${row}`) }

@@ -14,7 +14,7 @@ const TERRARIUM_OFFSET_M = 32768
 
 const CREDIT = {
   subject: 'terrain',
-  name: 'Mapterhorn',
+  name: '© Mapterhorn',
   licence: 'Open data',
   url: 'https://mapterhorn.com/attribution',
 }

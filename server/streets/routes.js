@@ -2,6 +2,7 @@ import { LARGEST_BOX_SIDE_M } from '@rimlight/utils/map/buildingBox.js'
 
 import { readBox } from './box.js'
 import { buildingsIn } from './buildings.js'
+import { HttpError } from '../errors.js'
 import { errorReply, listOf, nullable, object } from '../schemas.js'
 
 const VECTOR_TILE = 'application/vnd.mapbox-vector-tile'
@@ -64,15 +65,13 @@ export default async function streetRoutes(app, { streets }) {
   app.get('/tiles/:z/:x/:y', { schema: tileSchema }, async ({ params: { z, x, y } }, reply) => {
     const isOnEarth = x < 2 ** z && y < 2 ** z
     const tile = isOnEarth && (await streets?.tile(z, x, y))
-    if (!tile) return reply.code(404).send({ message: 'No street data here' })
+    if (!tile) throw new HttpError(404, 'There is no street data here.')
 
     return reply.type(VECTOR_TILE).header('cache-control', KEEP_FOR_A_DAY).send(tile)
   })
 
-  app.get('/buildings', { schema: buildingsSchema }, async ({ query }, reply) => {
-    const { box, problem } = readBox(query.bbox)
-    if (problem) return reply.code(400).send({ message: problem })
-
+  app.get('/buildings', { schema: buildingsSchema }, async ({ query }) => {
+    const box = readBox(query.bbox)
     return { type: 'FeatureCollection', features: streets ? await buildingsIn(streets, box) : [] }
   })
 }
