@@ -14,24 +14,20 @@ export default function MonthHeader({ month, addMonth, firstDay }) {
   // The library counts from Sunday, and our list of names from Monday.
   const weekdays = Array.from({ length: 7 }, (_, column) => (firstDay + column + 6) % 7)
 
+  const arrow = (icon, label, months) => (
+    <RoundButton icon={icon} label={label} surface='transparent' onPress={() => addMonth(months)} />
+  )
+
   return (
     <View className='gap-2 pb-1'>
       <View className='flex-row items-center'>
-        <RoundButton
-          icon='chevron-back'
-          label={t('common.previousMonth')}
-          surface='transparent'
-          onPress={() => addMonth(-1)}
-        />
+        {arrow('play-skip-back-outline', t('common.previousYear'), -12)}
+        {arrow('chevron-back', t('common.previousMonth'), -1)}
         <Text variant='strong' role='heading' className='flex-1 text-center'>
           {capitalise(format.date(month.toString('yyyy-MM-dd'), 'monthYear'))}
         </Text>
-        <RoundButton
-          icon='chevron-forward'
-          label={t('common.nextMonth')}
-          surface='transparent'
-          onPress={() => addMonth(1)}
-        />
+        {arrow('chevron-forward', t('common.nextMonth'), 1)}
+        {arrow('play-skip-forward-outline', t('common.nextYear'), 12)}
       </View>
       <View className='flex-row' aria-hidden>
         {weekdays.map((weekday) => (

@@ -29,7 +29,8 @@ export default function Tabs() {
         tabBarActiveTintColor: colors.ink,
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 14, marginTop: 3 },
+        // "Aujourd’hui" needs the tab's own padding on a narrow phone.
+        tabBarLabelStyle: { fontSize: 11, lineHeight: 14, marginTop: 3, minWidth: 68 },
         tabBarStyle: { height: TAB_BAR_PX + insets.bottom, paddingTop: 2 },
       }}
     >

@@ -31,6 +31,8 @@ export default {
   nextDay: 'Next day',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
+  previousYear: 'Previous year',
+  nextYear: 'Next year',
   discard: {
     title: 'Discard your changes?',
     message: 'They have not been saved.',

@@ -32,6 +32,8 @@ export default {
   nextDay: 'Día siguiente',
   previousMonth: 'Mes anterior',
   nextMonth: 'Mes siguiente',
+  previousYear: 'Año anterior',
+  nextYear: 'Año siguiente',
   discard: {
     title: '¿Descartar los cambios?',
     message: 'No se han guardado.',

@@ -31,6 +31,8 @@ export default {
   nextDay: 'Jour suivant',
   previousMonth: 'Mois précédent',
   nextMonth: 'Mois suivant',
+  previousYear: 'Année précédente',
+  nextYear: 'Année suivante',
   discard: {
     title: 'Abandonner les modifications\u00a0?',
     message: 'Elles n’ont pas été enregistrées.',

@@ -9,3 +9,5 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default
 )
 jest.mock('expo-constants', () => ({ expoConfig: require('../../app.config') }))
+// Jest loads a build of this in which the gestures are not worklets, and it says so for every row.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable')

@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process'
-import { mkdtempSync, rmSync } from 'node:fs'
+import { existsSync, mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 
@@ -28,7 +28,7 @@ export function projectFiles(...patterns) {
     '--exclude-standard',
     ...patterns,
   ])
-  return listing.split('\n').filter(Boolean)
+  return listing.split('\n').filter((file) => file && existsSync(path.join(ROOT, file)))
 }
 
 /** A folder that is deleted when the process ends. */
