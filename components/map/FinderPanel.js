@@ -1,13 +1,10 @@
-import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
 import useFormat from '../../hooks/useFormat'
 import { findPlace, showPlace, usePlaces } from '../../stores/places'
-import { bearingTo } from '../../utils/map/bearings'
 import { distanceM } from '../../utils/places/geometry'
 import { placeAt } from '../../utils/places/place'
-import { findAlignments } from '../../utils/sun/alignment'
 import Glass from '../Glass'
 import RoundButton from '../RoundButton'
 import Text from '../Text'
@@ -24,13 +21,12 @@ function movePinTo({ spotId, name = null, ...position }) {
 }
 
 /** The dates in the next year when the sun rises or sets towards a landmark, seen from a site. */
-export default function FinderPanel({ site, landmark, today, onClose }) {
+export default function FinderPanel({ site, found, today, onClose }) {
   const { t } = useTranslation()
   const format = useFormat()
-  const bearing = bearingTo(site.place, landmark)
+  const { landmark, bearing, alignments } = found
   const awayM = distanceM(site.place, landmark)
   const distance = awayM < SHORT_DISTANCE_M ? format.height(awayM) : format.distance(awayM)
-  const alignments = useMemo(() => findAlignments(site, bearing, today), [site, bearing, today])
 
   return (
     <>

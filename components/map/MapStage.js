@@ -8,11 +8,15 @@ import useMapBridge from '../../hooks/useMapBridge'
 import useServices from '../../hooks/useServices'
 import { showPlace } from '../../stores/places'
 import { placeAt, placeName } from '../../utils/places/place'
+import GradientFill from '../GradientFill'
 import PlaceChip from '../places/PlaceChip'
 import RoundButton from '../RoundButton'
-import { colors } from '../theme'
+import { colors, faded } from '../theme'
 import MapCredit from './MapCredit'
 import SaveSpotButton from './SaveSpotButton'
+
+// Keeps the status bar and the controls readable over bright streets and their names.
+const SCRIM = [0.85, 0.55, 0].map((opacity) => faded(colors.ground, opacity))
 
 const movePin = (position) => showPlace(placeAt(position))
 
@@ -51,11 +55,12 @@ export default function MapStage({ place, scene, handlers, exit, notes, children
         <MapView ref={page} onMessage={onMessage} />
       </View>
       <View
-        className='flex-row items-center gap-2 px-4 pb-2'
+        className='flex-row items-center gap-2 px-3 pb-2.5'
         style={{ paddingTop: safeArea.top + 8 }}
         pointerEvents='box-none'
         onLayout={(event) => measure('top', event)}
       >
+        <GradientFill colors={SCRIM} />
         {exit}
         <View className='flex-1 flex-row' pointerEvents='box-none'>
           <PlaceChip place={place} surface={colors.smoke} />
@@ -68,15 +73,16 @@ export default function MapStage({ place, scene, handlers, exit, notes, children
           onPress={() => setRecentres(recentres + 1)}
         />
       </View>
-      <View className='flex-1 items-center gap-1.5 px-4' pointerEvents='box-none'>
+      <View className='flex-1 items-center gap-1.5 px-3' pointerEvents='box-none'>
         {notes}
       </View>
       <View
-        className='gap-2 px-2.5'
+        className='gap-2 px-3'
         style={{ paddingBottom: exit ? safeArea.bottom : 0 }}
         pointerEvents='box-none'
         onLayout={(event) => measure('bottom', event)}
       >
+        <GradientFill colors={[...SCRIM].reverse()} />
         {children}
         <MapCredit isOffline={isOffline} />
       </View>

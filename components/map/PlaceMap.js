@@ -5,8 +5,8 @@ import DayControls from './DayControls'
 import FinderPanel from './FinderPanel'
 import MapNote from './MapNote'
 import MapStage from './MapStage'
+import useFinder from '../../hooks/useFinder'
 import useFormat from '../../hooks/useFormat'
-import useLandmark from '../../hooks/useLandmark'
 import useSite from '../../hooks/useSite'
 import useToday from '../../hooks/useToday'
 import { useClock } from '../../stores/clock'
@@ -31,23 +31,25 @@ export default function PlaceMap({ place }) {
   const today = useToday(place)
   const thisMinute = useClock(({ now }) => now - (now % MINUTE_MS))
   const savedSpots = usePlaces((places) => places.spots)
-  const { landmark, isNewToLandmarks, pickLandmark, dropLandmark } = useLandmark(place)
+  const { found, hasBeenUsed, aimAt, close } = useFinder(site, today)
   const [pickedDate, setPickedDate] = useState(null)
 
-  const date = pickedDate ?? today
-  const at = sameClockOn(date, thisMinute, place.timezone)
+  // While the finder has an answer, the lines show its first date.
+  const alignment = found?.alignments[0]
+  const date = alignment?.date ?? pickedDate ?? today
+  const at = alignment?.at ?? sameClockOn(date, thisMinute, place.timezone)
   const lines = useMemo(() => sunLines(site, { date, at }, format), [site, date, at, format])
   const spots = useMemo(() => savedSpots.map(asLandmark), [savedSpots])
 
   return (
     <MapStage
       place={place}
-      scene={{ kind: 'sun', sunLines: lines, spots, landmark }}
-      handlers={{ tap: pickLandmark }}
-      notes={isNewToLandmarks && <MapNote icon='hand-left' message={t('map.hint')} />}
+      scene={{ kind: 'sun', sunLines: lines, spots, landmark: found?.landmark ?? null }}
+      handlers={{ tap: aimAt }}
+      notes={!hasBeenUsed && <MapNote icon='hand-left' message={t('map.hint')} />}
     >
-      {landmark ? (
-        <FinderPanel site={site} landmark={landmark} today={today} onClose={dropLandmark} />
+      {found ? (
+        <FinderPanel site={site} found={found} today={today} onClose={close} />
       ) : (
         <DayControls
           site={site}

@@ -4,8 +4,9 @@ import { Platform, View } from 'react-native'
 import { clamp } from '../../utils/numbers'
 import { colors, spacing } from '../theme'
 
+const THUMB_PX = 22
 // How far in from each end the middle of the system's thumb stops.
-const THUMB_INSET_PX = Platform.select({ android: 16, default: 12 })
+const THUMB_INSET_PX = Platform.select({ android: 16, default: THUMB_PX / 2 })
 
 /**
  * Picks a whole `step` from 0 to `lastStep`, over a `track` and `marks` of the caller's drawing.
@@ -47,6 +48,7 @@ export default function TrackSlider({
           step={1}
           tapToSeek
           onValueChange={onChange}
+          thumbSize={THUMB_PX}
           thumbTintColor={colors.ink}
           minimumTrackTintColor='transparent'
           maximumTrackTintColor='transparent'

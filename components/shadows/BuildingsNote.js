@@ -16,7 +16,11 @@ export default function BuildingsNote({ status, buildings, onRetry }) {
     const retry = { label: t('common.retry'), onPress: onRetry }
     return <MapNote icon='cloud-offline' message={t('shadows.failed')} action={retry} />
   }
-  if (percent === 0) return <MapNote icon='business' message={t('shadows.noData')} />
+  if (percent === 0) {
+    return (
+      <MapNote icon='business' message={t('shadows.noData')} detail={t('shadows.tryElsewhere')} />
+    )
+  }
   if (percent === 100) return null
 
   const message = t('shadows.someHeights', { percent: format.percent(percent) })

@@ -5,6 +5,7 @@ export default {
   loading: 'Loading buildings…',
   failed: 'The buildings could not be loaded.',
   noData: 'No building data here',
+  tryElsewhere: 'Shadows need building heights. Move the map, or pick another place.',
   someHeights: '{{percent}} of buildings here have a height. The rest lie flat.',
   behindHills: 'At the pin, the sun is behind the hills.',
 }

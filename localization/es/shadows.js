@@ -5,6 +5,7 @@ export default {
   loading: 'Cargando edificios…',
   failed: 'No se han podido cargar los edificios.',
   noData: 'Aquí no hay datos de edificios',
+  tryElsewhere: 'Sin alturas no hay sombras. Mueve el mapa o elige otro sitio.',
   someHeights: 'Se conoce la altura del {{percent}} de los edificios. El resto queda plano.',
   behindHills: 'En el marcador, el sol está tras los montes.',
 }

@@ -20,7 +20,7 @@ export default {
       sunrise: 'Lever {{time}}',
       sunset: 'Coucher {{time}}',
     },
-    run: 'proche {{first}} – {{last}}',
+    run: 'aussi {{first}} – {{last}}',
     openDate: 'Ouvre cette date dans Aujourd’hui',
     never: 'Le soleil ne se lève ni ne se couche jamais dans cette direction.',
     range: {

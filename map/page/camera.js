@@ -4,7 +4,7 @@ import { hasStreetsAt } from './streetTiles'
 const REGION_ZOOM = 9
 const STREET_ZOOM = 15
 // A few blocks, tilted enough to show their walls.
-const BLOCK_VIEW = { zoom: 16.6, pitch: 42, bearing: 0 }
+const BLOCK_VIEW = { zoom: 16.4, pitch: 42, bearing: 0 }
 
 const isInView = (map, position) =>
   map.getZoom() >= REGION_ZOOM && map.getBounds().contains(position)

@@ -10,11 +10,18 @@ const PHASES = [
   { elevation: 14, land: '#ebcb98', road: '#fde7bd', green: '#adb56c', water: '#5c8db8' },
   { elevation: 28, land: '#dcd6c8', road: '#f7f3ea', green: '#9fbd88', water: '#62a2d2' },
 ]
-const SUNLIGHT = [0, '#ff7030', 6, '#ffa030', 14, '#ffc670', 28, '#d8c49c', 60, '#a09880']
-const SKYLIGHT = [-10, '#2c2c54', -4.5, '#3f56a8', -2, '#64508c', 2, '#8c6c98', 14, '#9488ac']
+
+// On the buildings, as pairs of an elevation and a colour. The two lights add up where both fall.
+const SUNLIGHT = [0, '#ff7018', 6, '#ffa818', 14, '#ffd060', 28, '#e0c888', 60, '#988860']
+const SKYLIGHT = [-10, '#26264e', -4.5, '#34489c', -2, '#54447e', 2, '#7c628c', 14, '#8686a8']
+// From straight above once the sun is down, so that roofs still stand out from walls.
+const AFTERGLOW = '#282844'
+
+// A lower light would leave sunlit roofs darker than the sunlit ground beside them.
+const LOWEST_LIGHT_DEG = 22
 
 /** What lies over the ground where the sun does not reach: the blue of light from the sky alone. */
-export const SHADE = { rgb: [22, 20, 64], opacity: 0.62 }
+export const SHADE = { rgb: [20, 18, 88], opacity: 0.68 }
 
 const byElevation = (stops) => ['interpolate', ['linear'], ['global-state', 'elevation'], ...stops]
 const surface = (name) => byElevation(PHASES.flatMap((phase) => [phase.elevation, phase[name]]))
@@ -44,7 +51,7 @@ export const NIGHTFALL_LAYER = {
 export const LIGHT = {
   anchor: 'map',
   position: ['global-state', 'lightPosition'],
-  color: whileSunIsUp(byElevation(SUNLIGHT), '#000000'),
+  color: whileSunIsUp(byElevation(SUNLIGHT), AFTERGLOW),
   intensity: 0.75,
   'ambient-color': byElevation(SKYLIGHT),
   'ambient-intensity': 1,
@@ -52,5 +59,6 @@ export const LIGHT = {
 
 /** The global state that the expressions above read. */
 export function daylightState({ azimuth, elevation, isUp }) {
-  return { elevation, isUp, lightPosition: [1, azimuth, 90 - elevation] }
+  const fromOverhead = isUp ? 90 - Math.max(elevation, LOWEST_LIGHT_DEG) : 0
+  return { elevation, isUp, lightPosition: [1, azimuth, fromOverhead] }
 }

@@ -13,11 +13,12 @@ dial.className = 'dial'
 dial.innerHTML = `
   <svg viewBox="-100 -100 200 200">
     <radialGradient id="glow"><stop stop-opacity="0.8"/><stop offset="1" stop-opacity="0"/></radialGradient>
-    <circle class="sky" r="100"/>
+    <circle class="rim" r="100"/>
     <circle class="ticks" r="97.5" pathLength="360"/>
     <path class="north" d="M0 -111l5 9h-10z"/>
     <polygon class="daylight"/>
     <polyline class="arc"/>
+    <polyline class="ray"/>
     <g class="sun"><circle r="22" fill="url(#glow)"/><circle class="disc" r="7"/></g>
   </svg>
   <div class="labels"></div>
@@ -41,6 +42,7 @@ export function moveDial(map, { focus }) {
 
 export function drawDialSun(sun) {
   part('sun').setAttribute('transform', `translate(${pointOf(sun)})`)
+  part('ray').setAttribute('points', sun.isUp ? `0,0 ${pointOf(sun)}` : '')
   part('sun').classList.toggle('down', !sun.isUp)
 }
 

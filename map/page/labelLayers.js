@@ -90,6 +90,10 @@ export function placeNameLayers({ halo, ...palette }) {
       layout: {
         'text-font': TITLE_FONT,
         'text-size': ['interpolate', ['linear'], ['get', 'firstZoom'], 5, 15, 9, 11.5],
+        // The dot marks the town, and comes and goes with its name.
+        'text-field': ['concat', '•\n', ['get', 'name']],
+        'text-anchor': 'top',
+        'text-offset': [0, -0.6],
         'symbol-sort-key': ['get', 'firstZoom'],
       },
       colour: ['step', ['get', 'firstZoom'], palette.town, 8, palette.label],

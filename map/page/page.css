@@ -31,17 +31,17 @@ html {
 
 .dial svg {
   overflow: visible;
+  filter: drop-shadow(0 0 1.5px var(--ground));
 }
 
 .dial stop {
   stop-color: var(--action);
 }
 
-.sky {
-  fill: var(--ground);
-  fill-opacity: 0.12;
+.rim {
+  fill: none;
   stroke: var(--ink);
-  stroke-opacity: 0.4;
+  stroke-opacity: 0.55;
 }
 
 .ticks {
@@ -70,14 +70,19 @@ html {
   stroke-linecap: round;
 }
 
+.ray {
+  stroke: var(--ink);
+  stroke-width: 2.2;
+}
+
 .sun.down circle {
   fill: none;
 }
 
 .sun.down .disc {
-  fill: var(--ground);
-  stroke: var(--muted);
+  stroke: var(--sunlight);
   stroke-width: 1.5;
+  stroke-dasharray: 2 2.4;
 }
 
 .pin,

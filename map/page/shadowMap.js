@@ -8,6 +8,7 @@ import { collectionOf, emptySource } from './geoJson'
 import { groundLayers } from './groundLayers'
 import { roadNameLayer } from './labelLayers'
 import { ShadowLayer } from './shadowLayer'
+import { colors } from '../../components/theme'
 import { hasHeight } from '../../utils/map/buildings'
 
 // Any further out or flatter, and the view would hold more buildings than the backend sends at once.
@@ -39,6 +40,16 @@ const RAISED_BUILDINGS = {
   },
 }
 
+// Without heights there are no shadows, and bright ground would claim that all of it is sunlit.
+const VEIL = {
+  id: 'veil',
+  type: 'background',
+  paint: {
+    'background-color': colors.ground,
+    'background-opacity': ['case', ['global-state', 'hasHeights'], 0, 0.8],
+  },
+}
+
 const shadows = new ShadowLayer()
 
 function drawBuildings(map, { buildings }) {
@@ -54,6 +65,15 @@ function drawSun(map, { sun }) {
   map.triggerRepaint()
 }
 
+function reportView({ target: map }) {
+  tellApp('view', map.getBounds().toArray().flat())
+}
+
+// No view matters until there is a place. MapLibre keeps a listener once, however often it is added.
+function watchView(map) {
+  map.on('moveend', reportView)
+}
+
 export const shadowMap = {
   sources: { buildings: { ...emptySource(), maxzoom: 16 } },
   layers: [
@@ -62,17 +82,22 @@ export const shadowMap = {
     NIGHTFALL_LAYER,
     roadNameLayer(DAYLIT_PALETTE),
     RAISED_BUILDINGS,
+    VEIL,
   ],
   light: LIGHT,
-  stateOf: ({ language, sun }) => ({ language, ...daylightState(sun) }),
-  painters: { focus: [focusOnBlock, moveDial], buildings: [drawBuildings], sun: [drawSun] },
+  stateOf: ({ language, buildings, sun }) => ({
+    language,
+    hasHeights: buildings.some(hasHeight),
+    ...daylightState(sun),
+  }),
+  painters: {
+    focus: [watchView, focusOnBlock, moveDial],
+    buildings: [drawBuildings],
+    sun: [drawSun],
+  },
 
   start(map) {
     map.setMinZoom(MIN_ZOOM)
     map.setMaxPitch(MAX_PITCH_DEG)
-    map.on('moveend', () => {
-      // Until the style has loaded, the map is not yet looking at the place.
-      if (map.getSource('buildings')) tellApp('view', map.getBounds().toArray().flat())
-    })
   },
 }

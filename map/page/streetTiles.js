@@ -42,14 +42,14 @@ export async function hasStreetsAt(position) {
 
 /** A tile that failed is no fault of the page's. It is asked for again when the map next moves. */
 export function retryFailedStreets(map) {
-  let hasFailed = false
+  const failedIds = []
 
-  map.on('error', ({ sourceId, error }) => {
-    if (sourceId === 'streets') hasFailed = true
+  map.on('error', ({ sourceId, tile, error }) => {
+    if (sourceId === 'streets' && tile) failedIds.push(tile.tileID.canonical)
     else console.error(error)
   })
   map.on('moveend', () => {
-    if (hasFailed) map.getSource('streets')?.setTiles(STREETS_SOURCE.tiles)
-    hasFailed = false
+    // Refreshing the whole source would leave a failed tile loading for ever.
+    if (map.getSource('streets')) map.refreshTiles('streets', failedIds.splice(0))
   })
 }

@@ -5,8 +5,11 @@ import { collectionOf, lineFeature, pointFeature } from './geoJson'
 import { isShape } from './groundLayers'
 import { LINE_COLORS } from '../../components/map/lineColors'
 import { colors } from '../../components/theme'
-import { bearingTo, LONGEST_SIGHT_M, sightLine } from '../../utils/map/bearings'
+import { bearingTo, sightLine } from '../../utils/map/bearings'
 import { distanceM } from '../../utils/places/geometry'
+
+// Further than anyone has seen from one mountain to another.
+const LINE_LENGTH_M = 500000
 
 const lineLayer = (id, source, filter, paint) => ({
   id,
@@ -41,7 +44,7 @@ export const SUN_LINE_LAYERS = [
 
 export function drawSunLines(map, { focus, sunLines: { events, sun, arc } }) {
   const line = (azimuth, properties) =>
-    lineFeature(sightLine(focus, azimuth, LONGEST_SIGHT_M), properties)
+    lineFeature(sightLine(focus, azimuth, LINE_LENGTH_M), properties)
 
   const sunColour = sun.isUp ? LINE_COLORS.sun : colors.muted
   const lines = [

@@ -14,18 +14,18 @@ import { colors } from '../../components/theme'
 
 // A town at dusk, quiet enough for the sun's lines to stand out.
 const PALETTE = {
-  water: '#0e1533',
-  land: '#1d1b25',
-  green: '#1a2727',
-  sand: '#2e2929',
-  building: '#2a2735',
-  path: '#2c2a36',
-  road: '#393646',
-  mainRoad: '#524c63',
+  water: '#0b1130',
+  land: '#25222f',
+  green: '#1f3130',
+  sand: '#3a3231',
+  building: '#332f41',
+  path: '#393547',
+  road: '#454055',
+  mainRoad: '#625a77',
   label: colors.muted,
   town: colors.soft,
   sight: '#a7c7b7',
-  halo: '#15131b',
+  halo: '#1a1822',
 }
 
 const SPOT_LAYERS = [

@@ -2,12 +2,7 @@
 // clockwise from true north.
 
 import { RADIANS_PER_DEGREE } from '../numbers.js'
-import { distanceM, EARTH_RADIUS_M } from '../places/geometry.js'
-
-// Further than anyone has seen from one mountain to another.
-export const LONGEST_SIGHT_M = 500000
-// Any closer, and a landmark has no bearing to speak of.
-const SHORTEST_SIGHT_M = 2
+import { EARTH_RADIUS_M } from '../places/geometry.js'
 
 // The curve of a great circle over this distance is too slight to see.
 const FIRST_LEG_M = 500
@@ -21,11 +16,6 @@ export function bearingTo(from, to) {
   const east = sin(to.lon - from.lon) * cos(to.lat)
   const north = cos(from.lat) * sin(to.lat) - sin(from.lat) * cos(to.lat) * cos(to.lon - from.lon)
   return (Math.atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360
-}
-
-export function canAimAt(from, landmark) {
-  const awayM = distanceM(from, landmark)
-  return awayM >= SHORTEST_SIGHT_M && awayM <= LONGEST_SIGHT_M
 }
 
 /** From 0 to 180. */

@@ -42,7 +42,8 @@ export function stepAt(day, instant) {
 export function openingInstant(place, date, now) {
   const instant = sameClockOn(date, now, place.timezone)
   const { goldenStartPM, solarNoon } = solarDay(place, date)
-  return sunAt(place, instant).isUp ? instant : (goldenStartPM ?? solarNoon)
+  const firstGoldenStep = (goldenStartPM ?? solarNoon) + STEP_MS
+  return sunAt(place, instant).isUp ? instant : firstGoldenStep
 }
 
 /** Playing goes round and round the day, and leaves out the night. */

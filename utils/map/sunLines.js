@@ -6,11 +6,13 @@ import { visibleEvent } from '../sun/visibleEvent.js'
 import { DAY_MS } from '../time/units.js'
 
 const ARC_LEGS = 48
+// The instant of sunrise or sunset itself counts as up, whichever way its last digit falls.
+const ROUNDING_DEG = 0.01
 
 /** Where the sun is, and whether any of it is above a level horizon. */
 export function sunAt(place, instant) {
   const sun = sunPosition(place, instant)
-  return { ...sun, isUp: sun.elevation + UPPER_EDGE_DEG > 0 }
+  return { ...sun, isUp: sun.elevation + UPPER_EDGE_DEG > -ROUNDING_DEG }
 }
 
 /** The sun's positions from sunrise to sunset, or all the way round under the midnight sun. */

@@ -13,8 +13,8 @@ import { addDays, datesFrom } from '../time/dates.js'
 import { DAY_MS } from '../time/units.js'
 
 // Two widths of the sun. Up to 78° of latitude, no sunset moves more than twice this in a day.
-export const TOLERANCE_DEG = 1
-export const DAYS_AHEAD = 366
+const TOLERANCE_DEG = 1
+const DAYS_AHEAD = 366
 
 // The sifting ignores refraction (up to 0.5°) and the sun's drift since noon (up to 0.2°).
 const SIFTING_MARGIN_DEG = 0.9

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+
 const PAGE_URL = new URL('../../../assets/map.html', import.meta.url).href
 
 // These three run in the page.
@@ -14,15 +16,15 @@ function deliver({ platform, data }) {
 
 async function comeToRest() {
   const map = window.rimlightMap
-  do {
-    map.triggerRepaint()
-    await map.once('idle')
-  } while (!map.loaded())
+  // A tile that fails starts no frame, and so no 'idle' would follow it.
+  const repainting = setInterval(() => map.triggerRepaint(), 50)
+  await map.once('idle')
+  clearInterval(repainting)
 }
 
 /**
  * The built map page from file://, with the network off, showing a first `scene`. `answerTile(path)`
- * stands in for the app, and `heard` collects all else that the page says.
+ * stands in for the app.
  */
 export async function openMapPage(
   browser,
@@ -34,7 +36,7 @@ export async function openMapPage(
     hasTouch: true,
     offline: true,
   })
-  const heard = []
+  const heard = new Map()
   const errors = []
   page.on('pageerror', (error) => errors.push(error.message))
   page.on('console', (message) => message.type() === 'error' && errors.push(message.text()))
@@ -46,7 +48,7 @@ export async function openMapPage(
   await page.exposeFunction('tellTest', (text) => {
     const { type, value } = JSON.parse(text)
     if (type === 'needTile') tilesSent = send('tile', { path: value, ...answerTile(value) })
-    else heard.push({ type, value })
+    else if (!heard.has(type)) heard.set(type, value)
   })
 
   async function settle() {
@@ -63,6 +65,12 @@ export async function openMapPage(
     await settle()
   }
 
+  /** The value of the first message of a type, once the page has sent one. */
+  async function hear(type) {
+    while (!heard.has(type)) await sleep(50)
+    return heard.get(type)
+  }
+
   /** The properties of each feature that a layer has on the screen. */
   const drawnIn = (layer) =>
     page.evaluate(
@@ -76,7 +84,7 @@ export async function openMapPage(
   await show({ language: 'en', insets: { top: 0, bottom: 0 }, ...scene })
   return {
     page,
-    heard,
+    hear,
     errors,
     show,
     settle,

@@ -66,7 +66,7 @@ export default [
       await seeLayer(page, 'raised-buildings')
       await shot('shadows-day')
 
-      await slideTo(page, t('shadows.time'), 0.773)
+      await slideTo(page, t('shadows.time'), 0.778)
       await see(t('sun.phase.golden'))
       await shot('shadows-golden')
       await slideTo(page, t('shadows.time'), 0.812)
