@@ -9,6 +9,8 @@ import { SECOND_MS } from '../utils/time/units'
 
 // While the app is open, this is how soon it notices that the connection is back.
 const PENDING_RETRY_MS = 30 * SECOND_MS
+// Keeps a backend that takes entries and never lists them from being asked without pause.
+const SHORTEST_REST_MS = 3 * SECOND_MS
 
 const isSyncOn = () => useAccount.getState().syncEnabled
 
@@ -17,7 +19,7 @@ function nextRetryAt(now) {
     .all()
     .filter(isPending)
     .map((entry) => dueAt(entry, now))
-  return times.length > 0 ? Math.min(...times) : null
+  return times.length > 0 ? Math.max(Math.min(...times), now + SHORTEST_REST_MS) : null
 }
 
 async function outcomeOfSync(services) {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import DeleteAccountRow from './DeleteAccountRow'
 import SignInRows from './SignInRows'
@@ -44,7 +45,10 @@ export default function AccountRows() {
           label={t('account.signOut')}
           detail={email}
           onPress={signOutAndSaySo}
-        />
+        >
+          {/* It opens no screen, so it has no chevron. */}
+          <View />
+        </ListRow>
         <DeleteAccountRow />
       </RowGroup>
     </>

@@ -27,6 +27,7 @@ const PLACE_COLUMNS = [
   'changedOn',
 ]
 const REGION_COLUMNS = ['code', 'name', 'asciiName', 'id']
+const COUNTRY_OR_NONE = /^([A-Z]{2})?$/
 
 export const GEONAMES_CREDIT = {
   subject: 'places',
@@ -36,7 +37,7 @@ export const GEONAMES_CREDIT = {
 }
 
 function rowOf(line, columns) {
-  const values = line.split('\t')
+  const values = line.trimEnd().split('\t')
   if (values.length !== columns.length) {
     throw new Error(`expected ${columns.length} columns between tabs, and found ${values.length}`)
   }
@@ -64,15 +65,17 @@ async function* readRows(file, { columns, parse, onBytes }) {
   }
 }
 
-function numberIn(row, column, limit = Infinity) {
-  const isSound = /^-?\d+(\.\d+)?$/.test(row[column]) && Math.abs(row[column]) <= limit
+function numberIn(row, column, limit = Number.MAX_SAFE_INTEGER) {
+  const value = Number(row[column])
+  const isSound = row[column] !== '' && Math.abs(value) <= limit
   if (!isSound) throw new Error(`"${row[column]}" is not a valid ${column}`)
-  return Number(row[column])
+  return value
 }
 
 function placeOf(row) {
   // A few features far out at sea have no zone.
   if (!kindOf(row.featureCode) || !row.timezone) return null
+  if (!COUNTRY_OR_NONE.test(row.country)) throw new Error(`"${row.country}" is not a country code`)
   return {
     id: numberIn(row, 'id'),
     name: row.name.normalize(),

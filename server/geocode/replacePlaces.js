@@ -81,7 +81,8 @@ export async function replacePlaces(db, { places, regionNames }) {
     await insertAreas(client, regionNames)
 
     const { rows } = await client.query('select count(*)::int from places')
-    if (rows[0].count === 0) throw new Error('Found no places to import.')
+    if (rows[0].count === 0)
+      throw new Error("Found no places to import. Use GeoNames' own file, unzipped.")
     return rows[0].count
   })
   await db.query('vacuum analyze places, place_names, areas')

@@ -104,6 +104,7 @@ for (const [fault, text, message] of [
   ['commas for tabs', line('Visp', 'PPL').replaceAll('\t', ','), /line 1: expected 19 columns/],
   ['a decimal comma', line('Visp', 'PPL', { lat: '46,29' }), /"46,29" is not a valid latitude/],
   ['another encoding', Buffer.from(line('Täsch', 'PPL'), 'latin1'), /not UTF-8/],
+  ['a bad country', line('Visp', 'PPL').replace('CH', 'ch'), /"ch" is not a country code/],
   ['no places', '', /no places/],
 ]) {
   test(`a file with ${fault} is refused with the cause`, async () => {

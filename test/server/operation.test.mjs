@@ -26,11 +26,11 @@ async function statusesFrom(copy, addresses) {
   return statuses
 }
 
-/** What a copy of the server logs while `use` runs, without the times. */
-async function logOf(options, use) {
+/** What a copy of the server logs while `visit` runs, without the times. */
+async function logOf(options, visit) {
   const lines = []
   const write = (line) => lines.push({ ...JSON.parse(line), time: null, responseTime: null })
-  await use(await server.startCopy({ ...options, logger: { base: null, stream: { write } } }))
+  await visit(await server.startCopy({ ...options, logger: { base: null, stream: { write } } }))
   return JSON.stringify(lines)
 }
 

@@ -1,6 +1,6 @@
 /** @jest-environment ./test/support/serverEnvironment.mjs */
 
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { createAccountApi } from '../../../services/accountApi'
 import BackendError from '../../../utils/account/BackendError'
@@ -93,15 +93,13 @@ function createStory(backend) {
 }
 
 function contentOf(phone) {
-  return phone.journal
-    .shown()
-    .map(({ id, note, updatedAt, syncState }) => ({
-      id,
-      note,
-      updatedAt,
-      syncState,
-      photo: phone.photoOf(id),
-    }))
+  return phone.journal.shown().map(({ id, note, updatedAt, syncState }) => ({
+    id,
+    note,
+    updatedAt,
+    syncState,
+    photo: phone.photoOf(id),
+  }))
 }
 
 function expectNothingLostOrBack({ phones, versions, deletedIds, replacedPhotos }) {
