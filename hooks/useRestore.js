@@ -15,6 +15,7 @@ export default function useRestore() {
     setIsRestoring(true)
     const outcome = await restorePremium(services)
     setIsRestoring(false)
+    if (outcome === 'cancelled') return
 
     const retry = { label: t('common.retry'), onPress: restore }
     showToast({

@@ -23,11 +23,15 @@ export async function buyPremium({ billing }, productId) {
   return status
 }
 
-/** Returns 'restored', 'nothingToRestore' or 'restoreFailed'. */
+/** Returns 'restored', 'nothingToRestore', 'cancelled' or 'restoreFailed'. */
 export async function restorePremium({ billing }) {
-  const entitlement = await billing.restore().catch(() => null)
-  if (!entitlement) return 'restoreFailed'
+  try {
+    const entitlement = await billing.restore()
+    if (!entitlement) return 'cancelled'
 
-  setEntitlement(entitlement)
-  return entitlement.premium ? 'restored' : 'nothingToRestore'
+    setEntitlement(entitlement)
+    return entitlement.premium ? 'restored' : 'nothingToRestore'
+  } catch {
+    return 'restoreFailed'
+  }
 }

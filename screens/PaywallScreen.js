@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -31,16 +32,17 @@ export default function PaywallScreen({ navigation, route }) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const isPremium = useIsPremium()
+  const isFocused = useIsFocused()
   const offer = useProducts()
   const { restore, isRestoring } = useRestore()
   const { feature, screen, params } = readParams(route.params)
 
   useEffect(() => {
-    if (!isPremium) return
+    if (!isPremium || !isFocused) return
 
     if (screen) navigation.popTo(screen, params, { merge: true })
     else navigation.goBack()
-  }, [isPremium, navigation, screen, params])
+  }, [isPremium, isFocused, navigation, screen, params])
 
   const restoreButton = (
     <Button

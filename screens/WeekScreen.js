@@ -11,11 +11,13 @@ import PlaceWeek from '../components/week/PlaceWeek'
 import SpotsWeek from '../components/week/SpotsWeek'
 import useActivePlace from '../hooks/useActivePlace'
 import useGate from '../hooks/useGate'
+import useIsNarrow from '../hooks/useIsNarrow'
 
 export default function WeekScreen() {
   const { t } = useTranslation()
   const place = useActivePlace()
   const { isLocked } = useGate('week')
+  const isNarrow = useIsNarrow()
   const [view, setView] = useState('place')
 
   if (isLocked || !place) {
@@ -28,17 +30,18 @@ export default function WeekScreen() {
 
   const views = ['place', 'spots'].map((value) => ({ value, label: t(`week.views.${value}`) }))
   const chip = (
-    <View className='max-w-[42%] flex-row'>
+    <View className={`flex-row ${isNarrow ? '' : 'max-w-[45%]'}`}>
       <PlaceChip place={place} />
     </View>
   )
 
   return (
-    <Screen title={t('week.title')} exit='back' actions={view === 'place' && chip}>
+    <Screen title={t('week.title')} exit='back' actions={view === 'place' && !isNarrow && chip}>
       <View className='px-4 pb-2.5'>
         <Segments label={t('week.show')} options={views} value={view} onChange={setView} />
       </View>
-      {view === 'place' ? <PlaceWeek place={place} /> : <SpotsWeek place={place} />}
+      {view === 'place' && <PlaceWeek place={place} header={isNarrow && chip} />}
+      {view === 'spots' && <SpotsWeek place={place} />}
     </Screen>
   )
 }

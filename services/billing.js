@@ -39,8 +39,8 @@ function appStore(native) {
     },
 
     async restore() {
-      await native.sync()
-      return entitlement()
+      const hasSignedIn = await native.sync()
+      return hasSignedIn ? entitlement() : null
     },
 
     onChange(handler) {

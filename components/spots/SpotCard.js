@@ -1,13 +1,16 @@
 import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import SpotSummary from './SpotSummary'
 import SpotSunset from './SpotSunset'
 import SwipeToDelete from './SwipeToDelete'
+import useIsNarrow from '../../hooks/useIsNarrow'
 import useOpenToday from '../../hooks/useOpenToday'
 import GradientFill from '../GradientFill'
 import Panel from '../Panel'
 import skyLook from '../sky/skyLook'
+import Text from '../Text'
 import { faded } from '../theme'
 
 const TOP_LEFT = { x: 0, y: 0 }
@@ -17,10 +20,16 @@ const BOTTOM_MIDDLE = { x: 0.75, y: 1 }
 export default function SpotCard({ row, isBest, onEdit, onDelete }) {
   const { t } = useTranslation()
   const openToday = useOpenToday()
+  const isNarrow = useIsNarrow()
   const isSwiping = useRef(false)
   const { site, sunset, isTomorrow, awayM } = row
   const { color } = skyLook(sunset.sky)
-  const bestMark = isTomorrow ? t('spots.bestTomorrow') : t('spots.bestTonight')
+
+  const mark = isBest && (
+    <Text variant='label' color={color}>
+      {isTomorrow ? t('spots.bestTomorrow') : t('spots.bestTonight')}
+    </Text>
+  )
 
   function noteSwiping(isOutOfPlace) {
     isSwiping.current = isOutOfPlace
@@ -34,7 +43,7 @@ export default function SpotCard({ row, isBest, onEdit, onDelete }) {
   return (
     <SwipeToDelete onSwiping={noteSwiping} onDelete={onDelete}>
       <Panel
-        className='min-h-[88px] flex-row items-center gap-3 p-3.5'
+        className='min-h-[88px] justify-center gap-1 p-3.5'
         style={isBest && { borderColor: faded(color, 0.45) }}
         accessibilityHint={t('spots.opensToday')}
         onPress={open}
@@ -47,8 +56,11 @@ export default function SpotCard({ row, isBest, onEdit, onDelete }) {
             end={BOTTOM_MIDDLE}
           />
         )}
-        <SpotSummary site={site} sky={sunset.sky} awayM={awayM} mark={isBest && bestMark} />
-        <SpotSunset site={site} sunset={sunset} isTomorrow={isTomorrow} />
+        {isNarrow && mark}
+        <View className='flex-row items-center gap-3'>
+          <SpotSummary site={site} sky={sunset.sky} awayM={awayM} mark={!isNarrow && mark} />
+          <SpotSunset site={site} sunset={sunset} isTomorrow={isTomorrow} />
+        </View>
       </Panel>
     </SwipeToDelete>
   )

@@ -32,7 +32,7 @@ export default function SpotSunset({ site, sunset, isTomorrow }) {
         {format.time(at, timezone, date)}
       </Text>
       {visible && (
-        <Text variant='caption' color={colors.muted} className='text-right'>
+        <Text variant='caption' color={colors.muted} className='max-w-[96px] text-right'>
           {visible}
         </Text>
       )}

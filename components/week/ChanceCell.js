@@ -1,8 +1,9 @@
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import bestLook from './bestLook'
 import ChanceRing from './ChanceRing'
 import useFormat from '../../hooks/useFormat'
+import useIsNarrow from '../../hooks/useIsNarrow'
 import { missingEventText } from '../../utils/text/sunText'
 import { chanceLabel, chanceTime } from '../../utils/week/weekText'
 import Skeleton from '../Skeleton'
@@ -10,17 +11,13 @@ import skyLook from '../sky/skyLook'
 import Text from '../Text'
 import { colors } from '../theme'
 
-// Under this width, two rings and two times do not fit a row at their full size.
-const NARROW_SCREEN_PX = 375
-
 // "12:20 AM +1" needs a second line here.
 const breakable = (text) => text.replace(/\u00a0/g, ' ')
 
 /** One sunrise or sunset in the week's table. */
 export default function ChanceCell({ chance, isBest, isLoading }) {
   const format = useFormat()
-  const { width, fontScale } = useWindowDimensions()
-  const isNarrow = width / fontScale < NARROW_SCREEN_PX
+  const isNarrow = useIsNarrow()
 
   if (!chance.at) {
     return (

@@ -10,7 +10,7 @@ import useRefresh from '../../hooks/useRefresh'
 import useSpotSites from '../../hooks/useSpotSites'
 import useToday from '../../hooks/useToday'
 import { useClock } from '../../stores/clock'
-import { bestFirst, bestOf, weekAt } from '../../utils/week/week'
+import { bestFirst, bestOf, weeksAt } from '../../utils/week/week'
 import Segments from '../Segments'
 import MissingScores from '../sky/MissingScores'
 import NoSpots from '../spots/NoSpots'
@@ -25,7 +25,7 @@ export default function SpotsWeek({ place }) {
   const today = useToday(place)
   const { now } = useClock()
   const [side, setSide] = useState('pm')
-  const weeks = useMemo(() => sites.map((site) => weekAt(site, today, now)), [sites, today, now])
+  const weeks = useMemo(() => weeksAt(sites, today, now), [sites, today, now])
   if (sites.length === 0) return <NoSpots onSearch={() => navigation.navigate('Search')} />
 
   const best = bestOf(weeks)

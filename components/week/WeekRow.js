@@ -4,7 +4,7 @@ import useFormat from '../../hooks/useFormat'
 import useGate from '../../hooks/useGate'
 import { useClock } from '../../stores/clock'
 import { sunEvent } from '../../utils/sun/sunEvent'
-import { bestOf, weekAt } from '../../utils/week/week'
+import { bestOf, weeksAt } from '../../utils/week/week'
 import { bestEveningText } from '../../utils/week/weekText'
 import Icon from '../Icon'
 import Panel from '../Panel'
@@ -18,7 +18,7 @@ export default function WeekRow({ site, today }) {
   const format = useFormat()
   const { t } = format
   const { isLocked, open } = useGate('week')
-  const bestDate = useClock(({ now }) => bestOf([weekAt(site, today, now)]).pm?.date)
+  const bestDate = useClock(({ now }) => bestOf(weeksAt([site], today, now)).pm?.date)
 
   return (
     <Panel className='flex-row items-center gap-2 p-3.5' onPress={() => open('Week')}>

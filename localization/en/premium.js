@@ -20,7 +20,7 @@ export default {
       detail: 'Light and shade between the buildings, at any time on any date.',
     },
     sunPath: {
-      name: 'AR Sun Path',
+      name: 'Sun Path',
       promise: 'See where the sun will be',
       detail: 'Its path and its golden hour, drawn over your camera’s view.',
     },

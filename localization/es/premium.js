@@ -7,13 +7,12 @@ export default {
     week: {
       name: 'Semana',
       promise: 'Elige el mejor día para salir',
-      detail: 'Siete mañanas y siete tardes puntuadas, para un sitio o para todos tus Lugares.',
+      detail: 'Siete mañanas y siete tardes con su nota, para un sitio o para todos tus Lugares.',
     },
     widgets: {
       name: 'Widgets',
       promise: 'La luz de un vistazo',
-      detail:
-        'La cuenta atrás y la puntuación en la pantalla de inicio, la de bloqueo y los controles.',
+      detail: 'La cuenta atrás y la nota en la pantalla de inicio, la de bloqueo y los controles.',
     },
     shadowMap: {
       name: 'Mapa de sombras',
@@ -21,7 +20,7 @@ export default {
       detail: 'Luz y sombra entre los edificios, a cualquier hora de cualquier día.',
     },
     sunPath: {
-      name: 'Trayectoria solar en RA',
+      name: 'Trayectoria solar',
       promise: 'Mira dónde estará el sol',
       detail: 'Su recorrido y su hora dorada, dibujados sobre la imagen de tu cámara.',
     },
@@ -31,9 +30,9 @@ export default {
       detail: 'Guarda hasta {{most}} Lugares. Los {{free}} primeros son gratis.',
     },
     minScore: {
-      name: 'Puntuación mínima',
+      name: 'Nota mínima',
       promise: 'Avisos solo para los buenos cielos',
-      detail: 'La alerta no suena si el cielo no llega a la puntuación que elijas.',
+      detail: 'El aviso no suena si el cielo no llega a la nota que elijas.',
     },
     insights: {
       name: 'Estadísticas',

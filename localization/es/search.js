@@ -33,10 +33,10 @@ export default {
     tooLong: 'Una búsqueda admite {{most}} caracteres como máximo.',
   },
   moveAlerts: {
-    title_one: '¿Mover tu alerta a {{to}}?',
-    title_other: '¿Mover tus {{count}} alertas a {{to}}?',
+    title_one: '¿Mover tu aviso a {{to}}?',
+    title_other: '¿Mover tus {{count}} avisos a {{to}}?',
     message:
-      'Sin tu ubicación, las alertas y los widgets de Aquí siguen el sitio que buscas. Ahora están en {{from}}.',
+      'Sin tu ubicación, los avisos y los widgets de Aquí siguen el sitio que buscas. Ahora están en {{from}}.',
     confirm: 'Mover',
     cancel: 'Solo mirar',
   },

@@ -18,8 +18,8 @@ export default {
   saved: 'Lugar guardado: {{name}}.',
   full: 'Tienes {{most}} Lugares, el máximo que guarda Rimlight. Elimina uno para añadir otro.',
   deleted: 'Lugar eliminado: {{name}}.',
-  deletedWithAlerts_one: 'Lugar eliminado: {{name}}. Su alerta se ha desactivado.',
-  deletedWithAlerts_other: 'Lugar eliminado: {{name}}. Sus {{count}} alertas se han desactivado.',
+  deletedWithAlerts_one: 'Lugar eliminado: {{name}}. Su aviso se ha desactivado.',
+  deletedWithAlerts_other: 'Lugar eliminado: {{name}}. Sus {{count}} avisos se han desactivado.',
   form: { name: 'Nombre', note: 'Nota', lat: 'Latitud', lon: 'Longitud' },
   example: {
     name: 'Orilla norte',

@@ -10,7 +10,7 @@ export default {
   compare: 'Comparar',
   sides: { am: 'Mañanas', pm: 'Tardes' },
   best: { am: 'Mejor mañana', pm: 'Mejor tarde' },
-  noBest: 'Sin puntuación',
+  noBest: 'Sin nota',
   bestMark: 'El mejor',
   over: 'Ya pasó',
   today: 'Hoy',

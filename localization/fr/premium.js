@@ -21,7 +21,7 @@ export default {
       detail: 'L’ombre et la lumière entre les bâtiments, à toute heure et à toute date.',
     },
     sunPath: {
-      name: 'Course du soleil en RA',
+      name: 'Course du soleil',
       promise: 'Voyez où sera le soleil',
       detail: 'Sa course et son heure dorée, tracées sur l’image de votre caméra.',
     },

@@ -5,10 +5,6 @@ import { sunEvent } from '../sun/sunEvent.js'
 import { nextOuting } from '../sun/sunNow.js'
 import { datesFrom } from '../time/dates.js'
 
-export function weekDates(today) {
-  return datesFrom(today, 7)
-}
-
 function chancesOf(site, dates, side, now) {
   const next = nextOuting(site.place, now, [side])
 
@@ -20,10 +16,14 @@ function chancesOf(site, dates, side, now) {
   })
 }
 
-/** A site's seven mornings (`am`) and seven evenings (`pm`), starting `today`. */
-export function weekAt(site, today, now) {
-  const dates = weekDates(today)
-  return { site, am: chancesOf(site, dates, 'am', now), pm: chancesOf(site, dates, 'pm', now) }
+/** Each site's seven mornings (`am`) and seven evenings (`pm`), starting `today`. */
+export function weeksAt(sites, today, now) {
+  const dates = datesFrom(today, 7)
+  return sites.map((site) => ({
+    site,
+    am: chancesOf(site, dates, 'am', now),
+    pm: chancesOf(site, dates, 'pm', now),
+  }))
 }
 
 // Of two equal skies the sooner wins, since its forecast is the surer.

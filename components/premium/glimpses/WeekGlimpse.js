@@ -13,7 +13,7 @@ export default function WeekGlimpse() {
   const { t } = useTranslation()
 
   return (
-    <View className='flex-row items-center justify-center gap-1.5 px-3'>
+    <View className='flex-row items-center justify-center gap-1.5 px-2'>
       {SCORES.map((score, weekday) => {
         const isBest = score === BEST_SCORE
         return (
@@ -24,7 +24,7 @@ export default function WeekGlimpse() {
             <Text variant='label' color={isBest ? colors.ink : colors.muted}>
               {t(`format.weekdays.short.${weekday}`)}
             </Text>
-            <ScoreRing sky={sampleSky(score)} size={isBest ? 56 : 36} />
+            <ScoreRing sky={sampleSky(score)} size={isBest ? 54 : 32} />
           </View>
         )
       })}

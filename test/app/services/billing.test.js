@@ -16,7 +16,11 @@ const LIFETIME = { productId: 'premium.lifetime' }
 const offline = () => Promise.reject(new Error('The network connection was lost'))
 
 function storeKitHas(calls) {
-  const empty = { products: async () => [], currentPurchases: async () => [], sync: async () => {} }
+  const empty = {
+    products: async () => [],
+    currentPurchases: async () => [],
+    sync: async () => true,
+  }
   Object.assign(requireNativeModule('RimlightBilling'), empty, calls)
 }
 
@@ -69,6 +73,18 @@ function testAppStore() {
     storeKitHas({ products: offline })
 
     await expect(billing.entitlement()).rejects.toThrow('connection was lost')
+  })
+
+  test('a restore gives what the store then holds', async () => {
+    storeKitHas({ currentPurchases: async () => [YEARLY] })
+
+    expect(await billing.restore()).toEqual({ premium: true, ...YEARLY })
+  })
+
+  test('a restore gives nothing if the user closes the sign-in sheet', async () => {
+    storeKitHas({ sync: async () => false })
+
+    expect(await billing.restore()).toBeNull()
   })
 
   test('a restore fails if the store cannot be asked', async () => {

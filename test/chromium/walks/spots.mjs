@@ -34,6 +34,7 @@ export default [
 
       await page.getByLabel(t('spots.form.lat')).fill('−33.87 151.21')
       await tap(t('common.save'))
+      await tap(t('spots.done'))
       await see('UTC+10')
     },
   },

@@ -2,7 +2,7 @@ import * as fc from 'fast-check'
 
 import { compareSkies } from '../../../utils/sky/verdict'
 import { dateAt } from '../../../utils/time/zones'
-import { bestFirst, bestOf, weekAt } from '../../../utils/week/week'
+import { bestFirst, bestOf, weeksAt } from '../../../utils/week/week'
 import { anyConditions, anyInstant, anyPlace } from '../../fixtures/arbitraries'
 import { LISBON, LONDON, LONGYEARBYEN, TOKYO } from '../../fixtures/places'
 import { GREAT_80, HIDDEN_68, steadyHours } from '../../fixtures/skies'
@@ -12,7 +12,8 @@ const GOOD_58 = { ...GREAT_80, highCloud: 0 }
 
 function week(skies, { place = LONDON, at = '2027-03-20T14:00Z' } = {}) {
   const now = Date.parse(at)
-  return weekAt({ place, forecast: { hours: changingHours(skies, now) } }, at.slice(0, 10), now)
+  const site = { place, forecast: { hours: changingHours(skies, now) } }
+  return weeksAt([site], at.slice(0, 10), now)[0]
 }
 
 test('the best morning and the best evening are picked apart', () => {
@@ -71,7 +72,7 @@ test('anywhere and at any time, no evening to come beats the best', () => {
   fc.assert(
     fc.property(anyPlace, anyInstant, anySkies, (place, now, skies) => {
       const hours = steadyHours({}, now).map((hour, index) => ({ ...hour, ...skies[index % 7] }))
-      const days = weekAt({ place, forecast: { hours } }, dateAt(now, place.timezone), now)
+      const [days] = weeksAt([{ place, forecast: { hours } }], dateAt(now, place.timezone), now)
       const best = bestOf([days]).pm
 
       return days.pm.every(({ at, sky }) => at <= now || compareSkies(best.sky, sky) <= 0)
