@@ -11,12 +11,13 @@ import Page from '../components/Page'
 import RoundButton from '../components/RoundButton'
 import Screen from '../components/Screen'
 import useDeleteEntry from '../hooks/useDeleteEntry'
+import useFormat from '../hooks/useFormat'
 import useJournal from '../hooks/useJournal'
-import { placeName } from '../utils/places/place'
 
 export default function EntryScreen({ navigation, route }) {
   const { entryId } = route.params
   const { t } = useTranslation()
+  const format = useFormat()
   const { entries } = useJournal()
   const askToDelete = useDeleteEntry(entryId)
 
@@ -24,6 +25,7 @@ export default function EntryScreen({ navigation, route }) {
   const entry = entries[index]
   if (!entry) return <EntryGone />
 
+  const title = `${format.date(entry.date, 'shortDayMonth')} ${entry.date.slice(0, 4)}`
   const shareButton = (
     <RoundButton
       icon='share-outline'
@@ -33,7 +35,7 @@ export default function EntryScreen({ navigation, route }) {
   )
 
   return (
-    <Screen title={placeName(entry.place)} exit='back' actions={shareButton}>
+    <Screen title={title} exit='back' actions={shareButton}>
       <Page>
         <EntryStepper
           entry={entry}

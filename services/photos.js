@@ -33,7 +33,12 @@ async function addPhoto(photoId, writeTo) {
 /** The journal's photo files. A `path` is relative to the documents folder. */
 export const photos = {
   /** Makes a temporary copy of a picked photo that is fit to keep, and gives its address. */
-  resize: (uri) => resizeImage(uri, PHOTO_EDGE_PX),
+  async resize(uri) {
+    const resizedUri = await resizeImage(uri, PHOTO_EDGE_PX)
+    // The picker's own copy in the cache still has the GPS tags.
+    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete()
+    return resizedUri
+  },
 
   /** Keeps what `resize` made, with a thumbnail, and gives its path. */
   keep: (photoId, uri) =>

@@ -16,7 +16,7 @@ const DOMAIN = { x: [-5, 105], y: [LOWEST_RATING - 0.5, HIGHEST_RATING + 0.5] }
 const SMALLEST_DOT_PX = 1.5
 const LARGEST_DOT_PX = 8
 
-/** The `dots` of `count` entries, each `{ score, rating, label, count }`. */
+/** The `dots` that `insightsOf` made of `count` entries. */
 export default function RatingsChart({ dots, count }) {
   const { t } = useTranslation()
   const format = useFormat()
@@ -43,10 +43,12 @@ export default function RatingsChart({ dots, count }) {
         {({ xScale, yScale }) =>
           dots.map((dot) => (
             <Scatter
-              key={`${dot.rating} ${dot.score}`}
+              key={dot.key}
               points={[{ x: xScale(dot.score), y: yScale(dot.rating) }]}
               radius={radiusOf(dot)}
-              color={colors.score[dot.label]}
+              color={dot.isHidden ? colors.muted : colors.score[dot.label]}
+              style={dot.isHidden ? 'stroke' : 'fill'}
+              strokeWidth={1.5}
               opacity={0.85}
             />
           ))

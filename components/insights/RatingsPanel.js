@@ -44,6 +44,11 @@ export default function RatingsPanel({ forecast: { count, dots, labels } }) {
       {count > 0 && (
         <>
           <RatingsChart dots={dots} count={count} />
+          {dots.some((dot) => dot.isHidden) && (
+            <Text variant='caption' color={colors.muted}>
+              {t('insights.forecast.hidden')}
+            </Text>
+          )}
           <Averages labels={labels} />
         </>
       )}

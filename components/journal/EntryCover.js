@@ -18,7 +18,7 @@ export default function EntryCover({ entry }) {
   return (
     <EntryLink entry={entry} className='aspect-[3/2] justify-end rounded-panel'>
       <Thumbnail entry={entry} isLarge />
-      <Scrim from={0.58} />
+      <Scrim from={0.48} />
       <View className='flex-row items-center gap-3 p-3.5'>
         <View className='flex-1 gap-0.5'>
           <Text variant='heading' numberOfLines={1}>

@@ -28,6 +28,7 @@ export default function EntryForm({ entry, foundPlace }) {
 
   const faults = faultyFields(draft, now)
   const shownFaults = status === 'refused' ? faults : []
+  const faultNames = shownFaults.map((field) => t(`journal.editor.${field}`).toLowerCase())
   const keptPath = entry?.localPhotoUri
   const uri = draft.photoUri ?? (keptPath && services.photos.uri(keptPath))
   const isStarted = Boolean(entry ?? draft.photoUri)
@@ -57,7 +58,11 @@ export default function EntryForm({ entry, foundPlace }) {
       {isStarted && (
         <Footer>
           {status === 'failed' && <FieldError>{t('journal.editor.saveFailed')}</FieldError>}
-          {shownFaults.length > 0 && <FieldError>{t('journal.editor.unfinished')}</FieldError>}
+          {shownFaults.length > 0 && (
+            <FieldError>
+              {t('journal.editor.unfinished', { fields: faultNames.join(', ') })}
+            </FieldError>
+          )}
           <Button label={t('common.save')} isBusy={status === 'saving'} onPress={save} />
         </Footer>
       )}

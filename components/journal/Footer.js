@@ -9,7 +9,7 @@ export default function Footer({ children }) {
 
   return (
     <View
-      className='gap-2 px-4 pt-2.5'
+      className='gap-2 border-t border-line px-4 pt-2.5'
       style={{ paddingBottom: Math.max(insets.bottom, spacing.gap) }}
     >
       {children}

@@ -22,7 +22,7 @@ function Loading() {
 function Failed() {
   const { t } = useTranslation()
   const title = t('journal.failed.title')
-  const retry = () => journal.reload().catch(() => showToast({ message: title }))
+  const retry = () => journal.load().catch(() => showToast({ message: title }))
 
   return (
     <EmptyState icon='alert' title={title} message={t('journal.failed.message')}>

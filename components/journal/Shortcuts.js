@@ -8,17 +8,16 @@ import Panel from '../Panel'
 import Text from '../Text'
 import { colors } from '../theme'
 
-function Shortcut({ icon, label, isLocked = false, ...props }) {
+function Shortcut({ icon, label, ...props }) {
   return (
     <Panel
-      className='min-h-[52px] grow basis-[130px] flex-row items-center gap-2.5 px-3.5 py-2'
+      className='min-h-[52px] flex-1 flex-row items-center justify-center gap-2 px-2.5 py-2'
       {...props}
     >
       <Icon name={icon} size={18} color={colors.action} />
-      <Text variant='strong' numberOfLines={1} adjustsFontSizeToFit className='flex-1'>
+      <Text variant='strong' numberOfLines={1} adjustsFontSizeToFit className='shrink'>
         {label}
       </Text>
-      {isLocked && <Icon name='lock-closed' size={14} color={colors.muted} />}
     </Panel>
   )
 }
@@ -37,10 +36,9 @@ export default function Shortcuts() {
         onPress={() => navigation.navigate('Calendar')}
       />
       <Shortcut
-        icon='stats-chart'
+        icon={isLocked ? 'lock-closed' : 'stats-chart'}
         label={t('insights.title')}
         aria-label={t(isLocked ? 'insights.lockedTitle' : 'insights.title')}
-        isLocked={isLocked}
         onPress={() => open('Insights')}
       />
     </View>

@@ -40,15 +40,10 @@ export default function ShotFields({ draft, onChange }) {
       <RowGroup>
         <ListRow
           {...rowFor('place')}
-          icon='location'
           value={draft.place ? placeName(draft.place) : t('common.choosePlace')}
         />
-        <ListRow
-          {...rowFor('date')}
-          icon='calendar'
-          value={format.date(clock.date, 'dayMonthYear')}
-        />
-        <ListRow {...rowFor('time')} icon='time' value={format.clock(clock)} />
+        <ListRow {...rowFor('date')} value={format.date(clock.date, 'shortWithYear')} />
+        <ListRow {...rowFor('time')} value={format.clock(clock)} />
       </RowGroup>
 
       {openField === 'place' && (

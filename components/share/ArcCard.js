@@ -16,8 +16,8 @@ const VEIL = [faded(colors.ridge, 0.55), faded(colors.ridge, 0.8)]
 
 /** The sun's path through the day. A story frames the photo, and a square lies over it. */
 export default function ArcCard({ card, photo, isStory }) {
-  const { site, date } = card
-  const day = timeline(site.place, date)
+  const { site, event } = card
+  const day = timeline(site.place, event.date)
   // A sunset after midnight lies past the end of the chart.
   const at = card.at >= day.from && card.at < day.until ? card.at : null
   const isFramed = isStory && Boolean(photo)

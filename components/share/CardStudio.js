@@ -47,7 +47,7 @@ export default function CardStudio({ card, photoUri = null, children }) {
         />
       </View>
       <Screen title={t('share.title')} exit='close'>
-        <View className='flex-1 px-4 pb-1'>
+        <View className='flex-1 px-4 pb-2.5'>
           <CardPreview card={card} look={look} />
         </View>
         <Footer>

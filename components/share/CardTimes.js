@@ -7,6 +7,7 @@ import CardText from './CardText'
 
 export default function CardTimes({ card, ink }) {
   const times = cardTimes(card, useFormat())
+  if (times.length === 0) return null
 
   return (
     <View

@@ -18,6 +18,7 @@ export default {
     title: 'Ratings against the forecast',
     axes: 'Stars by sky score. A larger dot is more photos.',
     chart: 'Chart of your ratings against the sky score, for {{photos}}',
+    hidden: 'A ring is a sky that low cloud or fog was forecast to hide.',
     averages: 'Your average rating for each forecast',
     none: 'None of your entries has a sky score yet. Photos from recent days get one when you are online.',
   },

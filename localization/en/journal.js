@@ -82,7 +82,7 @@ export default {
     notePlaceholder: 'The light, the lens, what to try next time',
     noTime: 'This photo does not say when it was taken. Check the date and time.',
     noPosition: 'This photo does not say where it was taken. Choose the place.',
-    unfinished: 'Not saved yet. Check the fields marked in red.',
+    unfinished: 'Not saved yet. Check: {{fields}}.',
     saveFailed: 'The entry could not be saved. Free some space on your phone and try again.',
     photoProblem: {
       tooLarge: 'This photo is larger than {{most}} MB. Choose a smaller copy of it.',

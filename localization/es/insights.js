@@ -18,6 +18,7 @@ export default {
     title: 'Valoraciones frente a la previsión',
     axes: 'Estrellas según la puntuación del cielo. Cuanto mayor es el punto, más fotos.',
     chart: 'Gráfico de tus valoraciones según la puntuación del cielo, para {{photos}}',
+    hidden: 'Un aro es un cielo que se preveía tapado por nubes bajas o niebla.',
     averages: 'Tu valoración media según la previsión',
     none: 'Ninguna entrada tiene puntuación todavía. Las fotos recientes la reciben cuando tienes conexión.',
   },

@@ -30,7 +30,7 @@ export default {
     share: 'Compartir',
     forecast: {
       sunrise: 'Previsión del amanecer',
-      sunset: 'Previsión del atardecer',
+      sunset: 'Previsión de la puesta',
     },
     skyWaiting: 'Se añadirá cuando tengas conexión',
     noSky: 'Sin puntuación ese día',
@@ -42,15 +42,15 @@ export default {
   timing: {
     before: {
       sunrise: '{{duration}} antes del amanecer',
-      sunset: '{{duration}} antes del atardecer',
+      sunset: '{{duration}} antes de la puesta',
     },
     at: {
       sunrise: 'Al amanecer',
-      sunset: 'Al atardecer',
+      sunset: 'A la puesta de sol',
     },
     after: {
       sunrise: '{{duration}} después del amanecer',
-      sunset: '{{duration}} después del atardecer',
+      sunset: '{{duration}} después de la puesta',
     },
   },
   delete: {
@@ -83,7 +83,7 @@ export default {
     notePlaceholder: 'La luz, el objetivo, qué probar la próxima vez',
     noTime: 'Esta foto no indica cuándo se hizo. Comprueba la fecha y la hora.',
     noPosition: 'Esta foto no indica dónde se hizo. Elige el lugar.',
-    unfinished: 'Aún sin guardar. Revisa los campos en rojo.',
+    unfinished: 'Aún sin guardar. Revisa: {{fields}}.',
     saveFailed:
       'No se pudo guardar la entrada. Libera espacio en el teléfono e inténtalo de nuevo.',
     photoProblem: {

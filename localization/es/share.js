@@ -14,7 +14,7 @@ export default {
   },
   shapes: {
     title: 'Formato',
-    story: 'Historia',
-    square: 'Cuadrado',
+    story: '9:16',
+    square: '1:1',
   },
 }

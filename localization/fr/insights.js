@@ -18,6 +18,7 @@ export default {
     title: 'Vos notes face aux prévisions',
     axes: 'Étoiles selon le score du ciel. Plus le point est gros, plus il y a de photos.',
     chart: 'Graphique de vos notes selon le score du ciel, pour {{photos}}',
+    hidden: 'Un anneau indique un ciel annoncé masqué par les nuages bas ou le brouillard.',
     averages: 'Votre note moyenne selon la prévision',
     none: 'Aucune de vos entrées n’a encore de score. Les photos récentes en reçoivent un quand vous êtes en ligne.',
   },

@@ -84,7 +84,7 @@ export default {
     notePlaceholder: 'La lumière, l’objectif, quoi tenter la prochaine fois',
     noTime: 'Cette photo n’indique pas quand elle a été prise. Vérifiez la date et l’heure.',
     noPosition: 'Cette photo n’indique pas où elle a été prise. Choisissez le lieu.',
-    unfinished: 'Pas encore enregistrée. Vérifiez les champs en rouge.',
+    unfinished: 'Pas encore enregistrée. À vérifier : {{fields}}.',
     saveFailed:
       'Impossible d’enregistrer l’entrée. Libérez de l’espace sur votre téléphone et réessayez.',
     photoProblem: {

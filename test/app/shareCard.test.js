@@ -5,7 +5,7 @@ import { captureRef } from 'react-native-view-shot'
 
 import { sharing } from '../../services/sharing'
 import { anEntry, placeCopy } from '../fixtures/entries'
-import { LONDON, LONGYEARBYEN } from '../fixtures/places'
+import { LONDON, LONGYEARBYEN, REYKJAVIK } from '../fixtures/places'
 import { openApp, tap } from '../support/app'
 import { openJournal } from '../support/journal'
 
@@ -20,7 +20,7 @@ const photo = () => screen.queryByTestId('card-photo', HIDDEN_TOO)
 
 async function openCard(changes) {
   await openJournal({ entries: [anEntry(changes)], sharing })
-  await tap(/19 March 2027/)
+  await tap(/out of 5 stars/)
   await tap('Share')
 }
 
@@ -82,11 +82,17 @@ test('a hidden sky is marked on the card', async () => {
   expect(card()).toHaveTextContent(/68Low cloud/)
 })
 
+test('a sunset after midnight is dated by the evening that it ends', async () => {
+  await openCard({ place: placeCopy(REYKJAVIK), takenAt: Date.parse('2026-06-22T00:02Z') })
+
+  expect(card()).toHaveTextContent(/21 June 2026.*Sunset00:04\s\+1/)
+})
+
 test('the photo can be left out', async () => {
   await openCard()
   expect(photo()).toBeOnTheScreen()
 
-  fireEvent(screen.getByRole('switch'), 'valueChange', false)
+  fireEvent(screen.getByLabelText('Photo'), 'valueChange', false)
   expect(photo()).toBeNull()
 })
 

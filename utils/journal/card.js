@@ -1,5 +1,5 @@
-// A card is what a shared picture tells: `{ site, date, event, at, sky, rating }`. `event` is the
-// sunrise or sunset that it is about, and `at` is the moment at which it draws the sun.
+// A card is what a shared picture tells: `{ site, event, at, sky, rating }`. `event` is the sunrise
+// or sunset that it is about and dated by, and `at` is the moment at which it draws the sun.
 
 import { labelledSky, nearestEvent } from './entrySky.js'
 import { solarDay } from '../sun/solarDay.js'
@@ -13,25 +13,24 @@ export const CARD_PIXELS = {
 }
 
 export function cardOfEntry(entry, site) {
-  const { date, takenAt, rating } = entry
-  return { site, date, event: nearestEvent(entry), at: takenAt, sky: labelledSky(entry), rating }
+  const { takenAt, rating } = entry
+  return { site, event: nearestEvent(entry), at: takenAt, sky: labelledSky(entry), rating }
 }
 
 export function cardOfDay(site, date, side) {
   const event = sunEvent(site, date, side)
   const at = event.at ?? solarDay(site.place, date).solarNoon
-  return { site, date, event, at, sky: event.sky, rating: null }
+  return { site, event, at, sky: event.sky, rating: null }
 }
 
-/** Sunrise, the golden hour on the card's side of the day, and sunset, as `{ label, value }`. */
+/** Whichever happen of sunrise, the card's golden hour and sunset, as `{ label, value }`. */
 export function cardTimes({ site, event }, format) {
   const { timezone } = site.place
   const { date } = event
 
   function eventTime(side) {
-    const each = sunEvent(site, date, side)
-    const value = each.at ? format.time(each.at, timezone, date) : '–'
-    return { label: format.t(`sun.short.${each.kind}`), value }
+    const { kind, at } = sunEvent(site, date, side)
+    return at && { label: format.t(`sun.short.${kind}`), value: format.time(at, timezone, date) }
   }
 
   const windows = lightWindows(solarDay(site.place, date))
@@ -44,14 +43,13 @@ export function cardTimes({ site, event }, format) {
 }
 
 /** A place with no name is left out, because its coordinates would give it away. */
-export function cardHeading(card, format) {
-  const { event } = card
-  const { name } = card.site.place
+export function cardHeading({ site, event }, format) {
+  const { name } = site.place
   const occasion = event.at ? format.t(`sun.${event.kind}`) : missingEventText(event, format)
 
   return {
     occasion: name ? occasion : null,
     title: name ?? occasion,
-    date: format.date(card.date, 'dayMonthYear'),
+    date: format.date(event.date, 'dayMonthYear'),
   }
 }

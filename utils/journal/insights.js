@@ -48,17 +48,22 @@ function places(entries) {
 }
 
 function dots(scored) {
-  const cellOf = ({ rating, sky }) => `${rating} ${Math.floor(sky.score / SCORE_STEP)}`
-  return [...groupBy(scored, cellOf).values()].map((group) => ({
+  const cellOf = ({ rating, sky }) =>
+    `${rating} ${Math.floor(sky.score / SCORE_STEP)} ${Boolean(sky.hidden)}`
+  return [...groupBy(scored, cellOf)].map(([key, group]) => ({
+    key,
     score: averageScore(group),
     rating: group[0].rating,
     label: scoreLabel(group[0].sky.score),
+    isHidden: Boolean(group[0].sky.hidden),
     count: group.length,
   }))
 }
 
+// A hidden sky's label was never a promise, so it counts under none.
 function ratingsByLabel(scored) {
-  const groups = groupBy(scored, ({ sky }) => scoreLabel(sky.score))
+  const inSight = scored.filter(({ sky }) => !sky.hidden)
+  const groups = groupBy(inSight, ({ sky }) => scoreLabel(sky.score))
   return LABELS.map((label) => ({ label, averageRating: averageRating(groups.get(label) ?? []) }))
 }
 

@@ -48,6 +48,13 @@ test.each([
   expect(pictureAt(uri)).toEqual({ width, height, format: 'jpeg' })
 })
 
+test('the picker’s copy, with its GPS tags, goes once it is resized', async () => {
+  const uri = pickedPhoto()
+  await photos.resize(uri)
+
+  expect(new File(uri).exists).toBe(false)
+})
+
 test('a kept photo’s path is relative to the documents folder', async () => {
   const path = await photos.keep('a', pickedPhoto())
 

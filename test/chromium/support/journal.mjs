@@ -25,12 +25,13 @@ export function eveningEntries(count) {
     )
     const { sunset } = solarDay(place, addDays('2027-09-22', -daysBack))
     const score = Math.round(60 + 26 * Math.cos(number * 2.4) + 14 * Math.sin(number * 0.77))
+    const isOvercast = number % 60 === 59
     const changes = {
       place,
       takenAt: sunset - (8 + (number % 9)) * MINUTE_MS,
       localPhotoUri: photoPath(number % PICTURES),
-      sky: { score, hidden: null },
-      rating: clamp(Math.round(score / 18 + Math.sin(number * 5.3)), 1, 5),
+      sky: { score, hidden: isOvercast ? 'lowCloud' : null },
+      rating: isOvercast ? 1 : clamp(Math.round(score / 18 + Math.sin(number * 5.3)), 1, 5),
       note: 'The high cloud caught fire just before the sun went. 24 mm from the north shore.',
     }
     return anEntry(changes, number)

@@ -78,6 +78,14 @@ test('ratings are averaged for each label of the forecast', () => {
   expect(forecast.labels.map(({ averageRating }) => averageRating)).toEqual([1, null, 3, 4.5])
 })
 
+test('a hidden sky has a dot of its own, and counts under no label', () => {
+  const hidden = anEntry({ rating: 1, sky: { score: 68, hidden: 'lowCloud' } })
+  const { dots, labels } = insightsOf([hidden, scored(68, 1), scored(68, 4)]).forecast
+
+  expect(dots.map(({ isHidden }) => isHidden)).toEqual([true, false, false])
+  expect(labels).toContainEqual({ label: 'good', averageRating: 2.5 })
+})
+
 test('the chart has a bounded number of dots however large the journal', () => {
   expect(insightsOf(manyEntries(1000)).forecast.dots.length).toBeLessThanOrEqual(105)
 })
