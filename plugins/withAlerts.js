@@ -1,4 +1,9 @@
-const { AndroidConfig, withEntitlementsPlist, withPlugins } = require('expo/config-plugins')
+const {
+  AndroidConfig,
+  withEntitlementsPlist,
+  withMainApplication,
+  withPlugins,
+} = require('expo/config-plugins')
 
 const NOTIFICATIONS = {
   icon: './assets/notification-icon.png',
@@ -19,6 +24,23 @@ const ANDROID_PERMISSIONS = [
   'android.permission.RECEIVE_BOOT_COMPLETED',
 ]
 
+// Moves the rest of MainApplication's onCreate into a function that waits. FirstUnlock.kt says why.
+const START_AFTER_UNLOCK = `super.onCreate()
+    app.rimlight.alarms.FirstUnlock.whenDone(this) { startApp() }
+  }
+
+  private fun startApp() {`
+
+function withStartAfterUnlock(config) {
+  return withMainApplication(config, (application) => {
+    const { contents } = application.modResults
+    if (!contents.includes(START_AFTER_UNLOCK)) {
+      application.modResults.contents = contents.replace('super.onCreate()', START_AFTER_UNLOCK)
+    }
+    return application
+  })
+}
+
 function withTimeSensitiveNotifications(config) {
   return withEntitlementsPlist(config, (plist) => {
     plist.modResults['com.apple.developer.usernotifications.time-sensitive'] = true
@@ -30,6 +52,7 @@ module.exports = function withAlerts(config) {
   return withPlugins(config, [
     ['expo-notifications', NOTIFICATIONS],
     [AndroidConfig.Permissions.withPermissions, ANDROID_PERMISSIONS],
+    withStartAfterUnlock,
     withTimeSensitiveNotifications,
   ])
 }

@@ -2,7 +2,7 @@ import { requireNativeModule } from 'expo'
 
 const native = requireNativeModule('RimlightAlarms')
 
-/** Full-screen alarms with snooze and stop, from modules/alarms. */
+/** Full-screen alarms with snooze and stop, from modules/alarms. Make one change at a time. */
 export const alarms = {
   /**
    * 'granted', or what stands in the way:

@@ -122,6 +122,13 @@ describe('the Android project', () => {
     })
   }
 
+  test('loads React Native only after the first unlock', () => {
+    assert.match(
+      read(main, 'java/app/rimlight/MainApplication.kt'),
+      /FirstUnlock\.whenDone\(this\) \{ startApp\(\) \}.*fun startApp\(\).*loadReactNative\(this\)/s
+    )
+  })
+
   test('holds the alarm sound', () => {
     assert.ok(existsSync(path.join(main, 'res/raw/alarm.wav')))
   })

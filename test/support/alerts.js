@@ -1,7 +1,28 @@
+import { fakePush } from '../../dev/standIns/push'
 import { useRules } from '../../stores/rules'
 import { wallClock } from '../../utils/time/zones'
+import { fakeAlarms } from '../fakes/alarms'
+import { fakeApi } from '../fakes/api'
+import { fakeBilling } from '../fakes/billing'
+import { fakeGlance } from '../fakes/glance'
+import { fakeNotifications } from '../fakes/notifications'
+import { fakeDevice } from '../fakes/phone'
 import { ENGLISH } from '../fixtures/formats'
 import { ruleWith } from '../fixtures/rules'
+
+/** The fakes that the background task uses. Unlike the full set, they load without React Native. */
+export function backgroundServices(overrides) {
+  return {
+    alarms: fakeAlarms(),
+    api: fakeApi(),
+    billing: fakeBilling(),
+    device: fakeDevice(),
+    glance: fakeGlance(),
+    notifications: fakeNotifications(),
+    push: fakePush(),
+    ...overrides,
+  }
+}
 
 export function storeRules(...ruleChanges) {
   useRules.setState({

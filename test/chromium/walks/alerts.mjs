@@ -65,7 +65,7 @@ export default [
       await shot('list-end')
 
       await tap(/Miradouro/)
-      await page.getByText(t('alerts.editor.routine')).scrollIntoViewIfNeeded()
+      await page.getByText(t('alerts.editor.minScore')).scrollIntoViewIfNeeded()
       await shot('editor-score')
       await tap(new RegExp(t('alerts.preview.allDays')))
       await see(t('alerts.reason.belowScore', { score: 75 }))

@@ -7,11 +7,10 @@ import { refreshInBackground } from '../../../jobs/lifecycle'
 import { createApi } from '../../../services/api'
 import { createPush } from '../../../services/push'
 import { usePlaces } from '../../../stores/places'
-import { fakeServices } from '../../fakes'
 import { asHere, LISBON } from '../../fixtures/places'
 import { FAIR_40, GREAT_80 } from '../../fixtures/skies'
 import { turningWeather } from '../../fixtures/turningWeather'
-import { pendingAlerts, storeRules } from '../../support/alerts'
+import { backgroundServices, pendingAlerts, storeRules } from '../../support/alerts'
 import { reloadStores } from '../../support/stores'
 
 globalThis.WebSocket = WebSocket
@@ -34,7 +33,7 @@ const runToEnd = () => new Promise(setImmediate)
 async function startUnder(sky) {
   weather = turningWeather(sky)
   server = await startServer({ ...weather.serverOptions, correctionsEveryMs: 20 })
-  services = fakeServices({ api: createApi(server.url), push: createPush(server.url) })
+  services = backgroundServices({ api: createApi(server.url), push: createPush(server.url) })
   usePlaces.setState({ here: asHere(LISBON) })
   storeRules({ minScore: 75 })
   await refreshInBackground(services)
@@ -85,7 +84,7 @@ describe.each([
 
 test('local alerts run when the backend refuses the connection', async () => {
   server = await startServer()
-  services = fakeServices({ push: createPush(`${server.url}/nowhere`) })
+  services = backgroundServices({ push: createPush(`${server.url}/nowhere`) })
   usePlaces.setState({ here: asHere(LISBON) })
   storeRules({})
   await connect()

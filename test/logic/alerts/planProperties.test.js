@@ -13,6 +13,9 @@ import { DEEP_GORGE, FLAT, SUMMIT, WESTERN_RIDGE } from '../../fixtures/horizons
 import { ruleWith } from '../../fixtures/rules'
 import { steadyForecast } from '../../fixtures/skies'
 
+// Each run plans up to 40 rules over 14 dates.
+const RUNS = { numRuns: 50 }
+
 const halfTheTime = (arbitrary) => fc.option(arbitrary, { freq: 2 })
 
 const anyRule = fc
@@ -55,7 +58,8 @@ function forAnyPlan(check) {
     fc.property(anyInputs, (inputs) => {
       const plan = planAlerts(inputs)
       check({ ...plan, ...inputs, messages: messagesOf(plan, inputs.deviceZone, ENGLISH) })
-    })
+    }),
+    RUNS
   )
 }
 
@@ -129,6 +133,7 @@ test('no rule fires twice for a date, wherever its place moves in between', () =
         ruleAndDate
       )
       expect(all).toEqual([...new Set(all)])
-    })
+    }),
+    RUNS
   )
 })

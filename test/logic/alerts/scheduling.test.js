@@ -3,10 +3,9 @@ import { prepare, refreshInBackground } from '../../../jobs/lifecycle'
 import { recordForecasts } from '../../../stores/forecasts'
 import { recordFix, usePlaces } from '../../../stores/places'
 import { findRule, removeRule, saveRule } from '../../../stores/rules'
-import { fakeServices } from '../../fakes'
 import { asHere, LONDON, NEW_YORK, PARIS, STRASBOURG } from '../../fixtures/places'
 import { GREAT_80, steadyForecast } from '../../fixtures/skies'
-import { pendingAlerts, pendingTimes, storeRules } from '../../support/alerts'
+import { backgroundServices, pendingAlerts, pendingTimes, storeRules } from '../../support/alerts'
 import { reloadStores } from '../../support/stores'
 
 const SUNRISE_ALARM = { phase: 'sunrise', offsetMin: 0, isAlarm: true }
@@ -17,7 +16,7 @@ let alarms
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-03-20T12:00Z') })
-  services = fakeServices()
+  services = backgroundServices()
   notifications = services.notifications
   alarms = services.alarms
   await prepare(services)
