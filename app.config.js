@@ -32,6 +32,10 @@ module.exports = {
     blockedPermissions: [
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -42,7 +46,11 @@ module.exports = {
   plugins: [
     [
       'expo-build-properties',
-      { ios: { deploymentTarget: '18.0' }, android: { minSdkVersion: 26 } },
+      {
+        // An app built with Xcode 27 does not launch without scenes.
+        ios: { deploymentTarget: '18.0', enableSceneSupport: true },
+        android: { minSdkVersion: 26 },
+      },
     ],
     [
       'expo-splash-screen',

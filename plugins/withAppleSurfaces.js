@@ -8,6 +8,15 @@ const {
 
 const withSharedFiles = require('./apple/withSharedFiles')
 
+// A launch for the background task connects no scene, so nothing else would start JavaScript.
+// In a development build, the launcher picks the bundle.
+const LAUNCH = `    AppSurfaces.launch()
+#if !DEBUG
+    factory.rootViewFactory.initializeReactHost(
+      launchOptions: launchOptions, bundleConfiguration: factory.bundleConfiguration,
+      devMenuConfiguration: RCTDevMenuConfiguration.default())
+#endif`
+
 const withLiveActivities = (config) =>
   withInfoPlist(config, (mod) => {
     mod.modResults.NSSupportsLiveActivities = true
@@ -18,9 +27,9 @@ const withLaunchCall = (config) =>
   withAppDelegate(config, (mod) => {
     mod.modResults.contents = CodeGenerator.mergeContents({
       src: mod.modResults.contents,
-      newSrc: '    AppSurfaces.launch()',
-      anchor: /let delegate = ReactNativeDelegate\(\)/,
-      offset: 0,
+      newSrc: LAUNCH,
+      anchor: /reactNativeFactory = factory/,
+      offset: 1,
       tag: 'rimlight-surfaces',
       comment: '//',
     }).contents

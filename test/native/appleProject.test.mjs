@@ -59,7 +59,7 @@ test('the app explains each permission that it asks for, and no other', () => {
 test('the app gives the module its host before JavaScript starts', () => {
   const delegate = readFileSync(path.join(root, 'ios/Rimlight/AppDelegate.swift'), 'utf8')
 
-  assert.match(delegate, /didFinishLaunching.*AppSurfaces\.launch\(\).*startReactNative/s)
+  assert.match(delegate, /didFinishLaunching.*AppSurfaces\.launch\(\).*initializeReactHost/s)
 })
 
 test('Expo links the glance module under the name that the app imports', () => {
