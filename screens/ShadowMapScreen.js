@@ -1,55 +1,22 @@
-import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
-import BackButton from '../components/BackButton'
-import DateStepper from '../components/DateStepper'
-import Glass from '../components/Glass'
-import MapNote from '../components/map/MapNote'
-import MapStage from '../components/map/MapStage'
-import BuildingsNote from '../components/shadows/BuildingsNote'
-import TimeControls from '../components/shadows/TimeControls'
-import { colors } from '../components/theme'
+import LockedFeature from '../components/premium/LockedFeature'
+import Screen from '../components/Screen'
+import PlaceShadows from '../components/shadows/PlaceShadows'
 import useActivePlace from '../hooks/useActivePlace'
-import useBuildings from '../hooks/useBuildings'
-import useShadowTime from '../hooks/useShadowTime'
-import useSite from '../hooks/useSite'
-import useToday from '../hooks/useToday'
-import { sunAt } from '../utils/map/sunLines'
-import { sunClearance } from '../utils/sun/visibleTimes'
+import useGate from '../hooks/useGate'
 
-/** Opens from the Map, on its place and its `date`. */
+/** Opens from the Map, on its place and its `date`. It locks again if Premium lapses meanwhile. */
 export default function ShadowMapScreen({ route }) {
   const { t } = useTranslation()
   const place = useActivePlace()
-  const { horizon } = useSite(place)
-  const today = useToday(place)
-  const [date, setDate] = useState(route.params.date)
-  const time = useShadowTime(place, date)
-  const { buildings, status, showView, retry } = useBuildings()
+  const { isLocked } = useGate('shadowMap')
 
-  const sun = useMemo(() => sunAt(place, time.at), [place, time.at])
-  const isBehindHills = sun.isUp && horizon && sunClearance(place, horizon, time.at) < 0
+  if (!isLocked) return <PlaceShadows place={place} firstDate={route.params.date} />
 
   return (
-    <MapStage
-      place={place}
-      scene={{ kind: 'shadows', buildings, sun }}
-      handlers={{ view: showView }}
-      exit={<BackButton surface={colors.smoke} />}
-      notes={
-        <>
-          <BuildingsNote status={status} buildings={buildings} onRetry={retry} />
-          {isBehindHills && <MapNote icon='triangle' message={t('shadows.behindHills')} />}
-        </>
-      }
-    >
-      <Glass>
-        <TimeControls place={place} time={time} sun={sun} />
-        <View className='border-t border-line'>
-          <DateStepper date={date} today={today} onChange={setDate} />
-        </View>
-      </Glass>
-    </MapStage>
+    <Screen title={t('map.shadowMap')} exit='back'>
+      <LockedFeature feature='shadowMap' />
+    </Screen>
   )
 }

@@ -14,8 +14,9 @@ export default function AlignmentRow({ alignment, timezone }) {
   const { date, kind, at, firstDate, lastDate } = alignment
 
   const event = t(`map.finder.at.${kind}`, { time: format.time(at, timezone, date) })
+  const isOneMonth = firstDate.slice(0, 7) === lastDate.slice(0, 7)
   const run = t('map.finder.run', {
-    first: format.date(firstDate, 'shortDayMonth'),
+    first: isOneMonth ? Number(firstDate.slice(8)) : format.date(firstDate, 'shortDayMonth'),
     last: format.date(lastDate, 'shortDayMonth'),
   })
 

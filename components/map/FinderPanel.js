@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 
 import useFormat from '../../hooks/useFormat'
 import { findPlace, showPlace, usePlaces } from '../../stores/places'
@@ -15,6 +15,8 @@ import ToolButton from './ToolButton'
 
 // Closer than this, a distance reads better in metres or feet.
 const SHORT_DISTANCE_M = 1000
+// Of the screen's height. A longer list scrolls, so that the map stays in sight.
+const LIST_SHARE = 0.26
 
 function movePinTo({ spotId, name = null, ...position }) {
   showPlace(findPlace(usePlaces.getState(), spotId) ?? { ...placeAt(position), name })
@@ -24,6 +26,7 @@ function movePinTo({ spotId, name = null, ...position }) {
 export default function FinderPanel({ site, found, today, onClose }) {
   const { t } = useTranslation()
   const format = useFormat()
+  const { height } = useWindowDimensions()
   const { landmark, bearing, alignments } = found
   const awayM = distanceM(site.place, landmark)
   const distance = awayM < SHORT_DISTANCE_M ? format.height(awayM) : format.distance(awayM)
@@ -49,7 +52,7 @@ export default function FinderPanel({ site, found, today, onClose }) {
           </View>
           <RoundButton icon='close' label={t('common.close')} onPress={onClose} />
         </View>
-        <ScrollView className='max-h-[184px]'>
+        <ScrollView style={{ maxHeight: height * LIST_SHARE }}>
           {alignments.map((alignment) => (
             <AlignmentRow key={alignment.at} alignment={alignment} timezone={site.place.timezone} />
           ))}

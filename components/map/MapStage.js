@@ -13,7 +13,6 @@ import PlaceChip from '../places/PlaceChip'
 import RoundButton from '../RoundButton'
 import { colors, faded } from '../theme'
 import MapCredit from './MapCredit'
-import SaveSpotButton from './SaveSpotButton'
 
 // Keeps the status bar and the controls readable over bright streets and their names.
 const SCRIM = [0.85, 0.55, 0].map((opacity) => faded(colors.ground, opacity))
@@ -22,10 +21,10 @@ const movePin = (position) => showPlace(placeAt(position))
 
 /**
  * The map page, filling the screen and centred on a place, with controls floating over it: `exit`
- * and the place's own at the top, `notes` under them, and the children at the bottom.
- * `scene` and `handlers` are as for `useMapBridge`.
+ * and `actions` at the top, `notes` under them, and the children at the bottom. A tab has no `exit`,
+ * and its tab bar clears the home bar. `scene` and `handlers` are as for `useMapBridge`.
  */
-export default function MapStage({ place, scene, handlers, exit, notes, children }) {
+export default function MapStage({ place, scene, handlers, exit, actions, notes, children }) {
   const { t } = useTranslation()
   const { language } = useFormat()
   const { MapView } = useServices()
@@ -65,7 +64,7 @@ export default function MapStage({ place, scene, handlers, exit, notes, children
         <View className='flex-1 flex-row' pointerEvents='box-none'>
           <PlaceChip place={place} surface={colors.smoke} />
         </View>
-        <SaveSpotButton place={place} />
+        {actions}
         <RoundButton
           icon='locate'
           label={t('map.recentre')}

@@ -5,6 +5,7 @@ import DayControls from './DayControls'
 import FinderPanel from './FinderPanel'
 import MapNote from './MapNote'
 import MapStage from './MapStage'
+import SaveSpotButton from './SaveSpotButton'
 import useFinder from '../../hooks/useFinder'
 import useFormat from '../../hooks/useFormat'
 import useSite from '../../hooks/useSite'
@@ -46,7 +47,8 @@ export default function PlaceMap({ place }) {
       place={place}
       scene={{ kind: 'sun', sunLines: lines, spots, landmark: found?.landmark ?? null }}
       handlers={{ tap: aimAt }}
-      notes={!hasBeenUsed && <MapNote icon='hand-left' message={t('map.hint')} />}
+      actions={<SaveSpotButton place={place} />}
+      notes={!hasBeenUsed && !pickedDate && <MapNote icon='hand-left' message={t('map.hint')} />}
     >
       {found ? (
         <FinderPanel site={site} found={found} today={today} onClose={close} />

@@ -20,7 +20,7 @@ export default {
       sunrise: 'Sunrise {{time}}',
       sunset: 'Sunset {{time}}',
     },
-    run: 'also {{first}} – {{last}}',
+    run: 'also {{first}}–{{last}}',
     openDate: 'Opens this date in Today',
     never: 'The sun never rises or sets in this direction.',
     range: {

@@ -20,7 +20,7 @@ export default {
       sunrise: 'Salida {{time}}',
       sunset: 'Puesta {{time}}',
     },
-    run: 'también {{first}} – {{last}}',
+    run: 'también {{first}}–{{last}}',
     openDate: 'Abre esta fecha en Hoy',
     never: 'El sol nunca sale ni se pone en esta dirección.',
     range: {

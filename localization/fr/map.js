@@ -20,9 +20,9 @@ export default {
       sunrise: 'Lever {{time}}',
       sunset: 'Coucher {{time}}',
     },
-    run: 'aussi {{first}} – {{last}}',
+    run: 'aussi {{first}}–{{last}}',
     openDate: 'Ouvre cette date dans Aujourd’hui',
-    never: 'Le soleil ne se lève ni ne se couche jamais dans cette direction.',
+    never: 'Aucun lever ni coucher de soleil dans cette direction.',
     range: {
       sunrise: 'Vu de l’épingle, il se lève entre {{from}} et {{to}}.',
       sunset: 'Vu de l’épingle, il se couche entre {{from}} et {{to}}.',

@@ -8,11 +8,11 @@ const PHASES = [
   { elevation: 0.5, land: '#f08a5c', road: '#ffab7a', green: '#bd8248', water: '#86608c' },
   { elevation: 6, land: '#f5b562', road: '#ffd48c', green: '#bfa84c', water: '#66789e' },
   { elevation: 14, land: '#ebcb98', road: '#fde7bd', green: '#adb56c', water: '#5c8db8' },
-  { elevation: 28, land: '#dcd6c8', road: '#f7f3ea', green: '#9fbd88', water: '#62a2d2' },
+  { elevation: 28, land: '#dbcdb0', road: '#faf1dc', green: '#9fbd88', water: '#62a2d2' },
 ]
 
 // On the buildings, as pairs of an elevation and a colour. The two lights add up where both fall.
-const SUNLIGHT = [0, '#ff7018', 6, '#ffa818', 14, '#ffd060', 28, '#e0c888', 60, '#988860']
+const SUNLIGHT = [0, '#ff7018', 6, '#ffa818', 14, '#ffd060', 28, '#fff0b0', 60, '#a09c70']
 const SKYLIGHT = [-10, '#26264e', -4.5, '#34489c', -2, '#54447e', 2, '#7c628c', 14, '#8686a8']
 // From straight above once the sun is down, so that roofs still stand out from walls.
 const AFTERGLOW = '#282844'

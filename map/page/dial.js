@@ -52,6 +52,10 @@ export function drawDialArc(positions) {
   part('daylight').setAttribute('points', `0,0 ${points}`)
 }
 
+export function showDialLabels(areShown) {
+  part('labels').hidden = !areShown
+}
+
 /** Each label is `{ text, azimuth, colour, className }`, and its class places it. */
 export function drawDialLabels(labels) {
   const elements = labels.map(({ text, azimuth, colour, className }) => {

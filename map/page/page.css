@@ -31,7 +31,7 @@ html {
 
 .dial svg {
   overflow: visible;
-  filter: drop-shadow(0 0 1.5px var(--ground));
+  filter: drop-shadow(0 0 0.5px var(--ground)) drop-shadow(0 0 1px var(--ground));
 }
 
 .dial stop {

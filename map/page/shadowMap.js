@@ -1,7 +1,7 @@
 // The Shadow Map: buildings raised to their height, lit from the sun's side, over their shadows.
 
 import { tellApp } from './bridge'
-import { focusOnBlock } from './camera'
+import { fitBetweenControls, focusOnBlock } from './camera'
 import { DAYLIT_PALETTE, daylightState, LIGHT, NIGHTFALL_LAYER, SHADE } from './daylight'
 import { drawDialSun, moveDial } from './dial'
 import { collectionOf, emptySource } from './geoJson'
@@ -45,8 +45,8 @@ const VEIL = {
   id: 'veil',
   type: 'background',
   paint: {
-    'background-color': colors.ground,
-    'background-opacity': ['case', ['global-state', 'hasHeights'], 0, 0.8],
+    'background-color': colors.ridge,
+    'background-opacity': ['case', ['global-state', 'hasHeights'], 0, 0.88],
   },
 }
 
@@ -92,6 +92,7 @@ export const shadowMap = {
   }),
   painters: {
     focus: [watchView, focusOnBlock, moveDial],
+    insets: [fitBetweenControls],
     buildings: [drawBuildings],
     sun: [drawSun],
   },

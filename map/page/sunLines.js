@@ -1,6 +1,6 @@
 // The lines that run out from the pin: to sunrise, to sunset, to the sun and to a landmark.
 
-import { drawDialArc, drawDialLabels, drawDialSun } from './dial'
+import { drawDialArc, drawDialLabels, drawDialSun, showDialLabels } from './dial'
 import { collectionOf, lineFeature, pointFeature } from './geoJson'
 import { isShape } from './groundLayers'
 import { LINE_COLORS } from '../../components/map/lineColors'
@@ -73,4 +73,6 @@ function landmarkFeatures(place, landmark) {
 
 export function drawLandmark(map, { focus, landmark }) {
   map.getSource('landmark').setData(collectionOf(landmark ? landmarkFeatures(focus, landmark) : []))
+  // A label would cover a landmark on its line.
+  showDialLabels(!landmark)
 }

@@ -3,7 +3,7 @@
 import { LngLat } from 'maplibre-gl'
 
 import { tellApp } from './bridge'
-import { focusOnPlace } from './camera'
+import { fitBetweenControls, focusOnPlace } from './camera'
 import { moveDial } from './dial'
 import { collectionOf, emptySource, pointFeature } from './geoJson'
 import { onSingleTap, positionOf } from './gestures'
@@ -82,6 +82,7 @@ export const sunMap = {
   stateOf: ({ language }) => ({ language }),
   painters: {
     focus: [focusOnPlace, moveDial, drawLandmark],
+    insets: [fitBetweenControls],
     sunLines: [drawSunLines],
     landmark: [drawLandmark],
     spots: [drawSpots],

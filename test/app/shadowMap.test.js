@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 
+import { setEntitlement } from '../../stores/entitlement'
 import { fakeApi } from '../fakes/api'
 import { fakeStreets } from '../fakes/streets'
 import { buildingOf, viewAt } from '../fixtures/buildings'
@@ -43,6 +44,13 @@ test('acceptance check 9: premium gate', async () => {
     kind: 'shadows',
     buildings: [{ properties: { heightM: 80 } }],
   })
+})
+
+test('it locks again if Premium lapses while it is open', async () => {
+  await openShadowMap()
+  await act(async () => setEntitlement({ premium: false, productId: null, expiresAt: null }))
+
+  expect(screen.queryByRole('adjustable', { name: 'Time of day' })).toBeNull()
 })
 
 test('it opens on the date that the Map showed', async () => {

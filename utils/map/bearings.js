@@ -18,19 +18,24 @@ export function bearingTo(from, to) {
   return (Math.atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360
 }
 
-/** From 0 to 180. */
-export function degreesApart(first, second) {
-  return Math.abs(((first - second + 540) % 360) - 180)
+/** The shorter turn from one bearing to another: from −180 to 180, and positive if clockwise. */
+export function turnBetween(from, to) {
+  return ((((to - from) % 360) + 540) % 360) - 180
 }
 
-function pointAlong({ lat, lon }, bearing, awayM) {
+export function degreesApart(first, second) {
+  return Math.abs(turnBetween(first, second))
+}
+
+/** As `[lon, lat]`. The longitude runs on past ±180°, so that a line stays in one piece. */
+export function pointAlong({ lat, lon }, bearing, awayM) {
   const arc = awayM / EARTH_RADIUS_M / RADIANS_PER_DEGREE
   const sinLat = sin(lat) * cos(arc) + cos(lat) * sin(arc) * cos(bearing)
   const eastward = Math.atan2(sin(bearing) * sin(arc) * cos(lat), cos(arc) - sin(lat) * sinLat)
   return [lon + eastward / RADIANS_PER_DEGREE, Math.asin(sinLat) / RADIANS_PER_DEGREE]
 }
 
-/** The `[lon, lat]` points of a line of sight. It runs on past ±180° rather than jump across the map. */
+/** The points of a line of sight, closest together where it starts. */
 export function sightLine(from, bearing, lengthM) {
   const distancesM = [0]
   for (let awayM = FIRST_LEG_M; awayM < lengthM; awayM *= LEG_GROWTH) distancesM.push(awayM)

@@ -27,7 +27,10 @@ async function slideTo(page, name, share) {
 }
 
 async function clickBesidePin(page, [right, down], options) {
-  const pin = await page.frameLocator('iframe').locator('.pin').boundingBox()
+  const marker = page.frameLocator('iframe').locator('.pin')
+  // Hovering waits for the map to come to rest.
+  await marker.hover()
+  const pin = await marker.boundingBox()
   await page.mouse.click(pin.x + pin.width / 2 + right, pin.y + pin.height / 2 + down, options)
 }
 
@@ -66,12 +69,16 @@ export default [
       await seeLayer(page, 'raised-buildings')
       await shot('shadows-day')
 
-      await slideTo(page, t('shadows.time'), 0.778)
+      await tap(t('shadows.play'))
+      await page.getByText('16:20').filter({ visible: true }).waitFor({ state: 'detached' })
+      await tap(t('shadows.pause'))
+
+      await slideTo(page, t('shadows.time'), 0.783)
       await see(t('sun.phase.golden'))
       await shot('shadows-golden')
-      await slideTo(page, t('shadows.time'), 0.812)
-      await see(t('sun.phase.blue'))
-      await shot('shadows-blue')
+      await slideTo(page, t('shadows.time'), 0.83)
+      await see(t('sun.phase.night'))
+      await shot('shadows-night')
     },
   },
   {
@@ -95,9 +102,17 @@ export default [
     },
   },
   {
+    name: 'shows where the hills take the sun, under a long name',
+    here: { ...INNSBRUCK, name: 'Innsbruck, on the bank of the Inn by the market hall' },
+    path: '/map',
+    async walk({ page, shot }) {
+      await seeLayer(page, 'dashed-lines')
+      await shot('hills')
+    },
+  },
+  {
     name: 'goes all the way round under the midnight sun',
     here: TROMSO,
-    spots: [asSpot(INNSBRUCK)],
     at: '2027-06-21T00:30:00+02:00',
     path: '/map',
     async walk({ page, t, see, shot }) {
