@@ -2,6 +2,7 @@
 // atan((ground − own height) / distance) from 1 to 20 km. Each of 360 rays walks out across the
 // terrain's tiles, and holds only the one that it is on.
 
+import { pointAlong } from '@rimlight/utils/map/bearings.js'
 import { clamp, mix, RADIANS_PER_DEGREE, roundTo } from '@rimlight/utils/numbers.js'
 import { EARTH_RADIUS_M } from '@rimlight/utils/places/geometry.js'
 import { FURTHEST_GROUND_M, NEAREST_GROUND_M } from '@rimlight/utils/skyline/range.js'
@@ -21,15 +22,12 @@ function zoomAt(lat, { lowest, highest }) {
   return clamp(Math.round(Math.log2(parallelM / (TILE_SIZE_PX * STEP_M))), lowest, highest)
 }
 
-/** Along a great circle. The longitude counts on past 180°, so that a ray stays in one piece. */
-function positionAlong(place, bearingDeg, distanceM) {
-  const { sin, cos } = Math
-  const lat = place.lat * RADIANS_PER_DEGREE
-  const bearing = bearingDeg * RADIANS_PER_DEGREE
-  const arc = distanceM / EARTH_RADIUS_M
-  const endLat = Math.asin(sin(lat) * cos(arc) + cos(lat) * sin(arc) * cos(bearing))
-  const turn = Math.atan2(sin(bearing) * sin(arc) * cos(lat), cos(arc) - sin(lat) * sin(endLat))
-  return { lat: endLat / RADIANS_PER_DEGREE, lon: place.lon + turn / RADIANS_PER_DEGREE }
+/** A ray's start, middle and end. Its columns count on past 180°, so that it stays in one piece. */
+function rayPoints(place, bearing, zoom) {
+  return [0, FURTHEST_GROUND_M / 2, FURTHEST_GROUND_M].map((distanceM) => {
+    const [lon, lat] = pointAlong(place, bearing, distanceM)
+    return tilePoint({ lat, lon }, zoom)
+  })
 }
 
 // A line of sight curves on the map, by 150 m at 78°N. The parabola through its start, middle and
@@ -88,10 +86,7 @@ export async function traceHorizon(terrain, place) {
 
   const elevationsDeg = []
   for (let bearing = 0; bearing < 360; bearing++) {
-    const ray = [0, FURTHEST_GROUND_M / 2, FURTHEST_GROUND_M].map((distanceM) =>
-      tilePoint(positionAlong(place, bearing, distanceM), zoom)
-    )
-    const slope = await steepestSlope(tileAt, ray, ownHeightM)
+    const slope = await steepestSlope(tileAt, rayPoints(place, bearing, zoom), ownHeightM)
     if (slope === null) return null
     elevationsDeg.push(roundTo(Math.atan(slope) / RADIANS_PER_DEGREE, 2))
   }

@@ -2,6 +2,7 @@
 // `pointOf({ azimuth, elevation })` gives a direction's place in it, in pixels.
 
 import { sunEdgeAt } from './track.js'
+import { turnBetween } from '../map/bearings.js'
 import { skylineAt } from '../sun/visibleTimes.js'
 
 // About what a 50 mm lens takes in.
@@ -11,11 +12,6 @@ const SUBJECT_SHARE = 0.6
 // Clear sky over the highest thing, and ground under the lowest, as shares of the height.
 const HEADROOM_SHARE = 0.2
 const FOOTROOM_SHARE = 0.2
-
-/** The shorter way round from one bearing to another: from −180 to 180, positive clockwise. */
-export function turnBetween(from, to) {
-  return ((((to - from) % 360) + 540) % 360) - 180
-}
 
 /** The skyline at each whole bearing across a span. With no horizon known, it is level. */
 function ridgeAcross(horizon, left, spanDeg) {
