@@ -19,7 +19,7 @@ export default function SpotSummary({ site, sky, awayM, mark }) {
       <ScoreRing sky={sky} size={isNarrow ? 42 : 50} />
       <View className='flex-1'>
         {mark}
-        <Text variant='heading' numberOfLines={2}>
+        <Text variant={isNarrow ? 'strong' : 'heading'} numberOfLines={2}>
           {placeName(site.place)}
         </Text>
         <Text variant='caption' color={colors.muted} numberOfLines={2}>

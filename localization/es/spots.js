@@ -8,8 +8,8 @@ export default {
   opensToday: 'Muestra este Lugar en Hoy',
   sortBy: 'Ordenar por',
   order: { sky: 'Mejor cielo', distance: 'Cercanía', name: 'Nombre' },
-  bestTonight: 'El mejor cerca hoy',
-  bestTomorrow: 'El mejor cerca mañana',
+  bestTonight: 'Hoy, el mejor de la zona',
+  bestTomorrow: 'Mañana, el mejor de la zona',
   empty: {
     title: 'Guarda tus sitios favoritos',
     message:

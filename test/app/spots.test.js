@@ -1,7 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native'
 import { fireEvent, renderHook, screen } from '@testing-library/react-native'
+import { I18nextProvider } from 'react-i18next'
 
 import useSaveSpot from '../../hooks/useSaveSpot'
+import i18n from '../../localization/i18n'
 import { usePlaces } from '../../stores/places'
 import { useRules } from '../../stores/rules'
 import { useToast } from '../../stores/toast'
@@ -220,9 +222,15 @@ test('Spots beyond the free three stay when premium has lapsed', async () => {
   expect(card('Uttakleiv. Change place')).toBeOnTheScreen()
 })
 
+// The whole app would first write the widgets' files for all 200.
 test('a 201st Spot is refused, with the limit named', () => {
+  const wrapper = ({ children }) => (
+    <I18nextProvider i18n={i18n}>
+      <NavigationContainer>{children}</NavigationContainer>
+    </I18nextProvider>
+  )
   usePlaces.setState({ spots: manySpots(200) })
-  const { result } = renderHook(() => useSaveSpot(INNSBRUCK), { wrapper: NavigationContainer })
+  const { result } = renderHook(() => useSaveSpot(INNSBRUCK), { wrapper })
   result.current.save()
 
   expect(useToast.getState().toast.message).toMatch('You have 200 Spots')

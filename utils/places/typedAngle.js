@@ -6,6 +6,7 @@ const AXIS_OF_SIDE = { n: 'lat', s: 'lat', e: 'lon', w: 'lon' }
 // Keyboards and web pages have several ways to write each mark and word.
 const SPELLINGS = [
   [/[\u200b-\u200f\u202a-\u202e\u2066-\u2069()[\]{}]/g, ''],
+  [/\b(gps|coord[a-zé]*)\s*:?/g, ''],
   [/[−–—‐‑‒]/g, '-'],
   [/[º˚]|deg(rees|rés)?\b|grados\b/g, '°'],
   [/[′’‘´`]/g, "'"],

@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict'
+
 import { asSpot, INNSBRUCK, LONGYEARBYEN, SAN_FRANCISCO } from '../../fixtures/places.js'
 import { FIVE_SPOTS } from '../../fixtures/spots.js'
 
@@ -52,7 +54,9 @@ export default [
       await shot('new')
       const question = page.waitForEvent('dialog')
       await page.mouse.click(100, 10)
-      await (await question).dismiss()
+      const firstQuestion = await question
+      page.on('dialog', () => assert.fail('It asked twice'))
+      await firstQuestion.dismiss()
 
       await page.getByLabel(t('spots.form.lat')).fill('52,52')
       await page.getByLabel(t('spots.form.lon')).fill('13,405')

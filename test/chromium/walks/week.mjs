@@ -21,6 +21,28 @@ export default [
     },
   },
   {
+    name: 'has times but no scores until a first forecast arrives',
+    isPremium: true,
+    async walk({ page, api, t, tap, see, shot }) {
+      const waiting = []
+      await page.route(`${api.url}/forecast*`, (route) => waiting.push(route))
+      await tap(t('common.searchPlace'))
+      await page.getByRole('searchbox').fill('38.72, -9.14')
+      await page.keyboard.press('Enter')
+      await page.getByText(t('week.seeAll')).click()
+      await see(t('week.views.place'))
+      await shot('loading')
+
+      await Promise.all(waiting.map((route) => route.abort()))
+      await see(t('today.noVerdict.offline'))
+      await shot('offline')
+
+      await tap(t('week.views.spots'), 'radio')
+      await see(t('spots.empty.title'))
+      await shot('no-spots')
+    },
+  },
+  {
     name: 'runs into the midnight sun on an old forecast and a 12-hour clock',
     at: '2027-05-14T12:00:00+02:00',
     timezone: 'Europe/London',

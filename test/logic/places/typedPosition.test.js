@@ -42,6 +42,7 @@ test.each([
   'N 52° 31.200 E 013° 24.300',
   '52 31.2, 13 24.3',
   'Latitude: 52.52\nLongitude: 13.405',
+  'GPS coordinates: 52.52, 13.405',
   'lat=52.52, lon=13.405',
   '{"lng": 13.405, "lat": 52.52}',
 ])('%j is Berlin', (text) => {
