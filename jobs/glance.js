@@ -11,21 +11,8 @@ import { useSettings } from '../stores/settings'
 import { siteOf } from '../stores/sites'
 import { writeGlance } from '../utils/glance/write'
 
-// Half a frame. After this much work, taps and drawing get a turn.
-const SLICE_MS = 8
-
-function pauseBetweenSlices() {
-  let sliceStart = Date.now()
-
-  return async function pause() {
-    if (Date.now() - sliceStart < SLICE_MS) return
-    await new Promise((resolve) => setTimeout(resolve))
-    sliceStart = Date.now()
-  }
-}
-
 /** Brings up to date what widgets, voice, the live countdown and the watch read. */
-export const publishGlance = oneAtATime(async ({ glance }) => {
+export const publishGlance = oneAtATime(async ({ glance, turns }) => {
   const inputs = {
     sites: selectSavedPlaces(usePlaces.getState()).map((place) => siteOf(place)),
     now: Date.now(),
@@ -34,7 +21,7 @@ export const publishGlance = oneAtATime(async ({ glance }) => {
     entitlement: useEntitlement.getState(),
     autoCountdown: useSettings.getState().autoCountdown,
   }
-  await glance.announce(await writeGlance(glance, inputs, pauseBetweenSlices()))
+  await writeGlance(glance, inputs, turns.giveWay)
   countGlanceUpdate()
 })
 

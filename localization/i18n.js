@@ -20,11 +20,19 @@ i18n.init({
   interpolation: { escapeValue: false },
 })
 
-// The glance asks for the same few plain texts thousands of times.
+// With one of these, which text a key gives depends on more than the key.
+const CHOOSING_OPTIONS = ['count', 'context', 'defaultValue', 'returnObjects']
+
+// The glance fills the same few texts thousands of times, and looking one up is the slow part.
 function translatorFor(language) {
-  const { t: translate } = i18n.cloneInstance({ lng: language })
-  const plainTexts = {}
-  return (key, slots) => (slots ? translate(key, slots) : (plainTexts[key] ??= translate(key)))
+  const translate = i18n.getFixedT(language)
+  const texts = {}
+
+  return (key, slots = {}) => {
+    if (CHOOSING_OPTIONS.some((option) => option in slots)) return translate(key, slots)
+    texts[key] ??= translate(key, { skipInterpolation: true })
+    return texts[key].replace(/\{\{(\w+)\}\}/g, (_, name) => slots[name] ?? '')
+  }
 }
 
 const formats = new Map()

@@ -19,6 +19,7 @@ import { session } from './session'
 import { sharing } from './sharing'
 import { speech } from './speech'
 import { createStreets } from './streets'
+import { turns } from './turns'
 
 /** Everything outside the app's own code: the backend at `apiUrl`, and the phone. */
 export function createServices(apiUrl) {
@@ -44,5 +45,6 @@ export function createServices(apiUrl) {
     session,
     sharing,
     speech,
+    turns,
   }
 }

@@ -16,6 +16,7 @@ import { device } from '../../services/device'
 import { location } from '../../services/location'
 import { createPush } from '../../services/push'
 import { createStreets } from '../../services/streets'
+import { turns } from '../../services/turns'
 import { fakeAlarms } from '../../test/fakes/alarms'
 import { fakeCountdown } from '../../test/fakes/countdown'
 import { fakeGlance } from '../../test/fakes/glance'
@@ -30,6 +31,7 @@ export function createPreviewServices(apiUrl) {
     streets: createStreets(apiUrl),
     device,
     location,
+    turns,
 
     MapView: MapFrame,
     alarms: fakeAlarms(),

@@ -41,6 +41,7 @@ export function fakeServices(overrides) {
     sharing: fakeSharing(),
     speech: fakeSpeech(),
     streets: fakeStreets(),
+    turns: { giveWay: async () => {} },
     ...overrides,
   }
 }

@@ -6,6 +6,9 @@ import { HERE_ID, placeName } from '../places/place.js'
 import { premiumEndsAt } from '../premium/entitlement.js'
 import { LAST_DATE } from '../time/dates.js'
 
+// The system may end a long run, which should then have something to show and to carry on from.
+const PLACES_PER_INDEX = 20
+
 const NOTICE_URLS = {
   locked: 'rimlight://paywall?feature=widgets',
   noPlace: 'rimlight://today',
@@ -27,36 +30,48 @@ function wordsOf({ t, language }) {
   }
 }
 
-/**
- * Brings the glance in `folder` up to date, and returns the names of its files. `sites` are Here,
- * then the Spots. A place is built again only if what it is made from has changed.
- */
-export async function writeGlance(folder, inputs, pause = async () => {}) {
-  const { sites, now, format, deviceZone, entitlement, autoCountdown } = inputs
-  const written = parseFile(await folder.read(INDEX_FILE))?.places ?? []
-  const places = []
-
-  for (const site of sites) {
-    const { id } = site.place
-    const setting = { ...site, now, format, deviceZone }
-    const name = id === HERE_ID ? format.t('common.here') : placeName(site.place)
-    const entry = { id, name, file: `${encodeURIComponent(id)}.json`, stamp: stampOf(setting) }
-
-    if (!written.some((each) => each.id === id && each.stamp === entry.stamp)) {
-      await folder.write(entry.file, JSON.stringify(await buildPlaceFile(setting, pause)))
-    }
-    places.push(entry)
+function entryOf(setting) {
+  const { place, format } = setting
+  return {
+    id: place.id,
+    name: place.id === HERE_ID ? format.t('common.here') : placeName(place),
+    file: `${encodeURIComponent(place.id)}.json`,
+    stamp: stampOf(setting),
   }
+}
 
+/**
+ * Brings the glance in `folder` up to date. `sites` are Here, then the Spots. A place is built
+ * again only if what it is made from has changed.
+ */
+export async function writeGlance(folder, inputs, pause) {
+  const { sites, now, format, deviceZone, entitlement, autoCountdown } = inputs
+  const lastIndex = parseFile(await folder.read(INDEX_FILE))
+  const written = new Map(lastIndex?.places.map((entry) => [entry.id, entry]))
   const index = {
     version: GLANCE_VERSION,
     // JSON has no Infinity.
     premiumUntil: toSeconds(Math.min(premiumEndsAt(entitlement), Date.parse(LAST_DATE))),
     autoCountdown,
-    places,
     bestSpot: await bestSpotRows(inputs, pause),
     ...wordsOf(format),
   }
-  await folder.write(INDEX_FILE, JSON.stringify(index))
-  return [INDEX_FILE, ...places.map(({ file }) => file)]
+
+  async function writeIndex() {
+    const places = sites.flatMap(({ place }) => written.get(place.id) ?? [])
+    await folder.write(INDEX_FILE, JSON.stringify({ ...index, places }))
+    await folder.announce([INDEX_FILE, ...places.map(({ file }) => file)])
+  }
+
+  const outdated = sites
+    .map((site) => ({ ...site, now, format, deviceZone }))
+    .filter((setting) => written.get(setting.place.id)?.stamp !== stampOf(setting))
+
+  for (const [done, setting] of outdated.entries()) {
+    if (done > 0 && done % PLACES_PER_INDEX === 0) await writeIndex()
+    const entry = entryOf(setting)
+    await folder.write(entry.file, JSON.stringify(await buildPlaceFile(setting, pause)))
+    written.set(entry.id, entry)
+  }
+  await writeIndex()
 }

@@ -18,7 +18,7 @@ async function writtenAfter(change) {
 }
 
 beforeEach(() => {
-  services = { glance: fakeGlance() }
+  services = { glance: fakeGlance(), turns: { giveWay: jest.fn() } }
   usePlaces.setState({ here: asHere(LONDON), spots: [asSpot(LISBON)] })
 })
 
@@ -52,9 +52,21 @@ test("a deleted Spot's file is removed", async () => {
   expect(services.glance.files.has('spot-Lisbon.json')).toBe(false)
 })
 
-test('a tap gets its turn before a rebuild is done', async () => {
-  const tap = new Promise((resolve) => setTimeout(() => resolve([...services.glance.written])))
+test("a tap gets a turn after each of a place's days", async () => {
   await publishGlance(services)
 
-  expect(await tap).not.toContain('index.json')
+  expect(services.turns.giveWay.mock.calls.length).toBeGreaterThan(2 * 30)
+})
+
+test('a long run that is cut short carries on from its last index', async () => {
+  const spots = Array.from({ length: 21 }, (_, number) => asSpot({ ...LISBON, name: `${number}` }))
+  usePlaces.setState({ here: null, spots })
+  const { glance } = services
+  const write = (file, text) =>
+    file === 'spot-20.json' ? Promise.reject(new Error('Ended')) : glance.write(file, text)
+  await publishGlance({ ...services, glance: { ...glance, write } }).catch(() => {})
+  glance.written.length = 0
+  await publishGlance(services)
+
+  expect(glance.written).toEqual(['spot-20.json', 'index.json'])
 })
