@@ -67,6 +67,7 @@ module.exports = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-background-task',
+    './plugins/withFreshLinks',
     './plugins/withPhotos',
     './plugins/withAlerts',
     './plugins/withAndroidSurfaces',
