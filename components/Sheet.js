@@ -20,6 +20,15 @@ function Backdrop(props) {
   )
 }
 
+// The library's own background and handle announce themselves in English.
+function Background({ style }) {
+  return <View className='rounded-t-[28px] bg-panel' style={style} />
+}
+
+function Handle() {
+  return <View className='my-2.5 h-1 w-8 self-center rounded-full bg-selected' />
+}
+
 /** Slides up when it is rendered. `onClose` should stop rendering it. */
 export default function Sheet({ title, onClose, children, ...props }) {
   const { t } = useTranslation()
@@ -50,8 +59,8 @@ export default function Sheet({ title, onClose, children, ...props }) {
       topInset={insets.top + spacing.gap}
       keyboardBlurBehavior='restore'
       backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: colors.panel, borderRadius: 28 }}
-      handleIndicatorStyle={{ backgroundColor: colors.selected }}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       {...props}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps='handled'>

@@ -2,17 +2,19 @@ import { Text as NativeText } from 'react-native'
 
 import { colors } from './theme'
 
+// Line heights are just short of whole. iOS can lay a whole one out a hair too low, and then
+// shrinks text that is set to fit until it cannot be read.
 const VARIANTS = {
-  hero: 'font-figure text-[76px] leading-[84px]',
-  figure: 'font-display text-[32px] leading-[40px]',
-  time: 'font-display text-[22px] leading-[28px]',
-  title: 'font-title text-[30px] leading-[38px]',
-  heading: 'font-title text-[19px] leading-[24px]',
-  strong: 'text-[15px] font-semibold leading-[20px]',
-  body: 'text-[15px] leading-[21px]',
-  caption: 'text-[13px] leading-[18px]',
-  tag: 'text-[12px] font-semibold leading-[16px]',
-  label: 'text-[11px] font-semibold uppercase leading-[15px] tracking-[0.8px]',
+  hero: 'font-figure text-[76px] leading-[83.9px]',
+  figure: 'font-display text-[32px] leading-[39.9px]',
+  time: 'font-display text-[22px] leading-[27.9px]',
+  title: 'font-title text-[30px] leading-[37.9px]',
+  heading: 'font-title text-[19px] leading-[23.9px]',
+  strong: 'text-[15px] font-semibold leading-[19.9px]',
+  body: 'text-[15px] leading-[20.9px]',
+  caption: 'text-[13px] leading-[17.9px]',
+  tag: 'text-[12px] font-semibold leading-[15.9px]',
+  label: 'text-[11px] font-semibold uppercase leading-[14.9px] tracking-[0.8px]',
 }
 
 // Large type is easy to read already, so it follows the system's text size less far.

@@ -37,7 +37,7 @@ export default function Toast() {
       style={{ bottom: insets.bottom + TAB_BAR_PX + spacing.gap }}
     >
       <FadeUp>
-        <View className='min-h-[52px] flex-row items-center rounded-control border border-line bg-raised'>
+        <View className='min-h-[52px] flex-row items-center rounded-control border border-line bg-selected'>
           <Text variant='caption' className='flex-1 px-4 py-2.5'>
             {toast.message}
           </Text>

@@ -5,7 +5,7 @@ import { colors } from './theme'
 export default function Toggle({ label, isOn, onChange, disabled }) {
   return (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onChange}
       disabled={disabled}

@@ -41,6 +41,9 @@ export const spacing = { page: 16, gap: 10, touch: 44 }
 
 export const TAB_BAR_PX = 60
 
+// A drag must go this far sideways before it stops being a scroll.
+export const DRAG_START_PX = 8
+
 /** A `#rrggbb` colour at an opacity from 0 to 1. */
 export function faded(color, opacity) {
   return (

@@ -11,10 +11,9 @@ import useFormat from '../../hooks/useFormat'
 import { momentNear, plotTrack } from '../../utils/skyline/drawing'
 import { meetingFrame } from '../../utils/skyline/frame'
 import { meetingTrack, sunEdgeAt } from '../../utils/skyline/track'
+import { DRAG_START_PX } from '../theme'
 
 const SCREEN_HEIGHT_SHARE = 0.34
-// A drag must go this far sideways before it stops being a scroll.
-const DRAG_START_PX = 8
 
 /** The skyline toward a sunrise or sunset, with the sun's path over it. A drag moves the sun. */
 export default function Panorama({ site, meeting, scrubbedAt, onScrub }) {

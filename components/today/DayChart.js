@@ -10,11 +10,9 @@ import { MINUTE_MS, roundToMinute } from '../../utils/time/units'
 import HourMarks from '../sun/HourMarks'
 import SunArc from '../sun/SunArc'
 import Timeline from '../sun/Timeline'
-import { spacing } from '../theme'
+import { spacing, DRAG_START_PX } from '../theme'
 
 const ARC_HEIGHT_PX = 124
-// A drag must go this far sideways before it stops being a scroll.
-const DRAG_START_PX = 8
 const SCREEN_READER_STEP_MS = 30 * MINUTE_MS
 
 /** The arc over the timeline. Dragging reads any moment, and a tap opens the nearest band. */
@@ -50,7 +48,7 @@ export default function DayChart({ site, day, at, onScrub, onOpenBand }) {
       <View
         onLayout={onLayout}
         accessible
-        role='slider'
+        accessibilityRole='adjustable'
         aria-label={t('today.chart')}
         aria-valuetext={`${format.time(at, timezone)}, ${t(`sun.phase.${bandAt(day, at).phase}`)}`}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }]}

@@ -43,7 +43,7 @@ test('acceptance check 2: location denied', async () => {
   await type('lon')
   await tap('London')
 
-  expect(screen.getByRole('slider', { name: 'The sun through the day' })).toBeOnTheScreen()
+  expect(screen.getByRole('adjustable', { name: 'The sun through the day' })).toBeOnTheScreen()
   expect(screen.getByText('18:13')).toBeOnTheScreen()
 })
 

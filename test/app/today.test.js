@@ -17,7 +17,7 @@ import {
 import { layOut, leaveApp, openApp, passTime, resumeApp, tap } from '../support/app'
 
 // At this width, one pixel of the chart is one minute.
-const layOutChart = () => layOut(screen.getByRole('slider'), { width: 1440 })
+const layOutChart = () => layOut(screen.getByRole('adjustable'), { width: 1440 })
 
 test('acceptance check 1: solar times with location', async () => {
   await openApp({ isNew: true, location: fakeLocation({ position: LONDON }) })
