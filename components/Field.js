@@ -1,5 +1,6 @@
 import { TextInput, View } from 'react-native'
 
+import FieldError from './FieldError'
 import Text from './Text'
 import { colors, radii } from './theme'
 
@@ -34,11 +35,7 @@ export default function Field({ label, error, hint, Input = TextInput, className
         keyboardAppearance='dark'
         {...props}
       />
-      {error && (
-        <Text variant='caption' color={colors.danger} role='alert' className='px-1'>
-          {error}
-        </Text>
-      )}
+      {error && <FieldError>{error}</FieldError>}
       {!error && hint && (
         <Text variant='caption' color={colors.muted} className='px-1'>
           {hint}

@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import Page from '../components/Page'
 import Screen from '../components/Screen'
 import CreditRows from '../components/settings/CreditRows'
+import PrivacyRows from '../components/settings/PrivacyRows'
 import RidgeDrawing from '../components/svg/RidgeDrawing'
 import Text from '../components/Text'
 import { colors } from '../components/theme'
@@ -28,6 +29,7 @@ export default function AboutScreen() {
           </Text>
         </View>
         <CreditRows />
+        <PrivacyRows />
       </Page>
     </Screen>
   )

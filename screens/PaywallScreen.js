@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import Button from '../components/Button'
+import Footer from '../components/Footer'
 import Page from '../components/Page'
 import FeatureCard from '../components/premium/FeatureCard'
 import { FEATURES } from '../components/premium/features'
@@ -12,10 +11,10 @@ import Offer from '../components/premium/Offer'
 import OtherFeatures from '../components/premium/OtherFeatures'
 import Terms from '../components/premium/Terms'
 import Screen from '../components/Screen'
-import { spacing } from '../components/theme'
 import useIsPremium from '../hooks/useIsPremium'
-import useProducts from '../hooks/useProducts'
+import useLoadedList from '../hooks/useLoadedList'
 import useRestore from '../hooks/useRestore'
+import useServices from '../hooks/useServices'
 import { GATED_FEATURES } from '../utils/premium/gates'
 
 /** A link can put any text in the params, or leave them out. */
@@ -30,10 +29,10 @@ function readParams({ feature, next } = {}) {
  */
 export default function PaywallScreen({ navigation, route }) {
   const { t } = useTranslation()
-  const insets = useSafeAreaInsets()
+  const { billing } = useServices()
   const isPremium = useIsPremium()
   const isFocused = useIsFocused()
-  const offer = useProducts()
+  const offer = useLoadedList(billing.getProducts)
   const { restore, isRestoring } = useRestore()
   const { feature, screen, params } = readParams(route.params)
 
@@ -60,14 +59,11 @@ export default function PaywallScreen({ navigation, route }) {
       <Page>
         <FeatureCard feature={feature} />
         <OtherFeatures besides={feature} />
-        {offer.products.length > 0 && <Terms />}
+        {offer.items.length > 0 && <Terms />}
       </Page>
-      <View
-        className='gap-2.5 border-t border-line px-4 pt-3'
-        style={{ paddingBottom: insets.bottom + spacing.gap }}
-      >
+      <Footer>
         <Offer {...offer} />
-      </View>
+      </Footer>
     </Screen>
   )
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { noteLength } from '../../utils/journal/draft'
 import { MOST_NOTE_CHARACTERS } from '../../utils/journal/entry'
 import Field from '../Field'
-import FieldError from './FieldError'
+import FieldError from '../FieldError'
 import RatingField from './RatingField'
 import ShotFields from './ShotFields'
 

@@ -11,8 +11,8 @@ import Button from '../Button'
 import Page from '../Page'
 import DraftFields from './DraftFields'
 import EntryPhoto from './EntryPhoto'
-import FieldError from './FieldError'
-import Footer from './Footer'
+import FieldError from '../FieldError'
+import Footer from '../Footer'
 import PhotoField from './PhotoField'
 
 /** Edits an `entry` or, with none, makes a new one. */

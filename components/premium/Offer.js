@@ -6,7 +6,7 @@ import Notice from '../Notice'
 import Skeleton from '../Skeleton'
 
 /** What the store has for sale, or why there is nothing. */
-export default function Offer({ status, products, retry }) {
+export default function Offer({ status, items: products, retry }) {
   const { t } = useTranslation()
 
   if (status === 'loading') {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import useServices from '../../hooks/useServices'
@@ -10,6 +11,7 @@ const TERMS_URL = 'https://www.apple.com/legal/internet-services/itunes/dev/stde
 /** The small print that the App Store asks of a subscription. */
 export default function Terms() {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const { links } = useServices()
 
   return (
@@ -22,6 +24,12 @@ export default function Terms() {
         role='link'
         label={t('premium.terms')}
         onPress={() => links.openUrl(TERMS_URL)}
+      />
+      <Button
+        kind='quiet'
+        role='link'
+        label={t('settings.privacy.title')}
+        onPress={() => navigation.navigate('About')}
       />
     </>
   )

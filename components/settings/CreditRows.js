@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import useCredits from '../../hooks/useCredits'
+import useLoadedList from '../../hooks/useLoadedList'
 import useServices from '../../hooks/useServices'
 import Icon from '../Icon'
 import ListRow from '../ListRow'
@@ -20,6 +20,12 @@ const BUNDLED_CREDITS = [
   },
   { subject: 'mapTowns', name: 'GeoNames', licence: 'CC BY 4.0', url: 'https://www.geonames.org' },
   {
+    subject: 'countries',
+    name: 'Unicode CLDR',
+    licence: 'Unicode License',
+    url: 'https://cldr.unicode.org',
+  },
+  {
     subject: 'timeZones',
     name: '© OpenStreetMap contributors',
     licence: 'ODbL',
@@ -29,8 +35,8 @@ const BUNDLED_CREDITS = [
 
 export default function CreditRows() {
   const { t } = useTranslation()
-  const { links } = useServices()
-  const { status, credits, retry } = useCredits()
+  const { api, links } = useServices()
+  const { status, items: credits, retry } = useLoadedList(api.credits)
 
   return (
     <>

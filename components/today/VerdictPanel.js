@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import useAsOf from '../../hooks/useAsOf'
 import useFormat from '../../hooks/useFormat'
 import { answerText } from '../../utils/text/skyText'
 import Panel from '../Panel'
+import AsOf from '../sky/AsOf'
 import ScoreRing from '../sky/ScoreRing'
 import SkyReadings from '../sky/SkyReadings'
 import Text from '../Text'
@@ -14,7 +14,6 @@ import { colors } from '../theme'
 export default function VerdictPanel({ site, sky, title }) {
   const { t } = useTranslation()
   const format = useFormat()
-  const asOf = useAsOf(site)
   const label = t(`sky.label.${sky.label}`)
 
   return (
@@ -26,11 +25,7 @@ export default function VerdictPanel({ site, sky, title }) {
             <Text variant='label' color={colors.muted}>
               {title}
             </Text>
-            {asOf && (
-              <Text variant='tag' color={colors.action}>
-                {asOf}
-              </Text>
-            )}
+            <AsOf site={site} />
           </View>
           <Text variant='heading'>
             {sky.hidden

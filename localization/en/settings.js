@@ -9,6 +9,21 @@ export default {
   imperial: 'miles',
   language: 'Language',
   phoneLanguage: 'Same as the phone',
+  privacy: {
+    title: 'Privacy',
+    position: {
+      name: 'Places',
+      text: 'Rimlight’s server gets what you search for, and positions to about a kilometre for the weather. Only the horizon and the street map need the exact spot. None of it is tied to an account.',
+    },
+    journal: {
+      name: 'Journal',
+      text: 'It stays on this phone unless you sign in to sync. The server then keeps your email address, entries and photos until you delete your account.',
+    },
+    tracking: {
+      name: 'No tracking',
+      text: 'There are no adverts and no analytics.',
+    },
+  },
   about: {
     title: 'About',
     version: 'Version {{version}}',
@@ -23,6 +38,7 @@ export default {
       streets: 'Streets and buildings',
       worldMap: 'World map',
       mapTowns: 'Towns on the map',
+      countries: 'Country names',
       timeZones: 'Time zone borders',
     },
   },

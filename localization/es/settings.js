@@ -9,6 +9,21 @@ export default {
   imperial: 'millas',
   language: 'Idioma',
   phoneLanguage: 'Igual que el teléfono',
+  privacy: {
+    title: 'Privacidad',
+    position: {
+      name: 'Lugares',
+      text: 'El servidor de Rimlight recibe lo que buscas, y posiciones con un kilómetro de margen para el tiempo. Solo el horizonte y el callejero necesitan el punto exacto. Nada de ello se asocia a una cuenta.',
+    },
+    journal: {
+      name: 'Diario',
+      text: 'Se queda en este teléfono salvo que inicies sesión para sincronizarlo. Entonces el servidor guarda tu correo, tus entradas y tus fotos hasta que elimines la cuenta.',
+    },
+    tracking: {
+      name: 'Sin rastreo',
+      text: 'No hay anuncios ni analíticas.',
+    },
+  },
   about: {
     title: 'Acerca de',
     version: 'Versión {{version}}',
@@ -23,6 +38,7 @@ export default {
       streets: 'Calles y edificios',
       worldMap: 'Mapa del mundo',
       mapTowns: 'Ciudades del mapa',
+      countries: 'Nombres de países',
       timeZones: 'Límites de husos horarios',
     },
   },

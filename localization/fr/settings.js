@@ -9,6 +9,21 @@ export default {
   imperial: 'miles',
   language: 'Langue',
   phoneLanguage: 'Comme le téléphone',
+  privacy: {
+    title: 'Confidentialité',
+    position: {
+      name: 'Lieux',
+      text: 'Le serveur de Rimlight reçoit vos recherches, et des positions à un kilomètre près pour la météo. Seuls l’horizon et le plan des rues demandent l’endroit exact. Rien de cela n’est lié à un compte.',
+    },
+    journal: {
+      name: 'Journal',
+      text: 'Il reste sur ce téléphone, sauf si vous vous connectez pour le synchroniser. Le serveur garde alors votre adresse e-mail, vos entrées et vos photos jusqu’à la suppression du compte.',
+    },
+    tracking: {
+      name: 'Aucun pistage',
+      text: 'Ni publicité ni mesure d’audience.',
+    },
+  },
   about: {
     title: 'À propos',
     version: 'Version {{version}}',
@@ -23,6 +38,7 @@ export default {
       streets: 'Rues et bâtiments',
       worldMap: 'Carte du monde',
       mapTowns: 'Villes de la carte',
+      countries: 'Noms des pays',
       timeZones: 'Limites des fuseaux horaires',
     },
   },

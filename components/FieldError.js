@@ -1,5 +1,5 @@
-import Text from '../Text'
-import { colors } from '../theme'
+import Text from './Text'
+import { colors } from './theme'
 
 export default function FieldError({ children }) {
   return (

@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { spacing } from '../theme'
+import { spacing } from './theme'
 
 /** Keeps a screen's main action in reach under its page, and clear of the home bar. */
 export default function Footer({ children }) {
