@@ -7,6 +7,7 @@ import useFormat from '../../hooks/useFormat'
 import useMapBridge from '../../hooks/useMapBridge'
 import useServices from '../../hooks/useServices'
 import { showPlace } from '../../stores/places'
+import { onTheMap } from '../../utils/map/coverage'
 import { placeAt, placeName } from '../../utils/places/place'
 import GradientFill from '../GradientFill'
 import PlaceChip from '../places/PlaceChip'
@@ -33,7 +34,8 @@ export default function MapStage({ place, scene, handlers, exit, actions, notes,
   const [recentres, setRecentres] = useState(0)
 
   const { lat, lon } = place
-  const focus = useMemo(() => ({ lat, lon, recentres }), [lat, lon, recentres])
+  // Each recentring makes a new focus, which sends the map back to the same place.
+  const focus = useMemo(() => ({ lat: onTheMap(lat), lon, recentres }), [lat, lon, recentres])
   const { page, onMessage, isOffline } = useMapBridge(
     { ...scene, language, insets, focus },
     { ...handlers, longPress: movePin }

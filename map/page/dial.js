@@ -11,15 +11,19 @@ const RIM = 100
 const dial = document.createElement('div')
 dial.className = 'dial'
 dial.innerHTML = `
-  <svg viewBox="-100 -100 200 200">
-    <radialGradient id="glow"><stop stop-opacity="0.8"/><stop offset="1" stop-opacity="0"/></radialGradient>
+  <svg viewBox="-100 -100 200 200" class="outlined">
     <circle class="rim" r="100"/>
     <circle class="ticks" r="97.5" pathLength="360"/>
     <path class="north" d="M0 -111l5 9h-10z"/>
+    <polyline class="ray"/>
+  </svg>
+  <svg viewBox="-100 -100 200 200">
+    <radialGradient id="glow">
+      <stop stop-opacity="0.9"/><stop offset="1" stop-opacity="0"/>
+    </radialGradient>
     <polygon class="daylight"/>
     <polyline class="arc"/>
-    <polyline class="ray"/>
-    <g class="sun"><circle r="22" fill="url(#glow)"/><circle class="disc" r="7"/></g>
+    <g class="sun"><circle r="24" fill="url(#glow)"/><circle class="disc" r="7"/></g>
   </svg>
   <div class="labels"></div>
   <div class="pin"></div>`
@@ -56,14 +60,15 @@ export function showDialLabels(areShown) {
   part('labels').hidden = !areShown
 }
 
-/** Each label is `{ text, azimuth, colour, className }`, and its class places it. */
+function labelOf({ text, azimuth, colour }) {
+  const label = document.createElement('div')
+  label.className = 'label'
+  label.textContent = text
+  label.style.color = colour
+  label.style.setProperty('--azimuth', `${azimuth}deg`)
+  return label
+}
+
 export function drawDialLabels(labels) {
-  const elements = labels.map(({ text, azimuth, colour, className }) => {
-    const label = Object.assign(document.createElement('div'), { className, textContent: text })
-    label.style.color = colour
-    label.style.setProperty('--azimuth', `${azimuth}deg`)
-    label.style.setProperty('--upright', azimuth < 180 ? '-90deg' : '90deg')
-    return label
-  })
-  part('labels').replaceChildren(...elements)
+  part('labels').replaceChildren(...labels.map(labelOf))
 }

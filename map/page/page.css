@@ -30,7 +30,12 @@ html {
 }
 
 .dial svg {
+  position: absolute;
   overflow: visible;
+}
+
+/* Keeps white lines in sight over sunlit roofs. */
+.outlined {
   filter: drop-shadow(0 0 0.5px var(--ground)) drop-shadow(0 0 1px var(--ground));
 }
 
@@ -53,9 +58,14 @@ html {
   stroke-dashoffset: 0.25;
 }
 
-.north,
+.north {
+  fill: var(--ink);
+}
+
 .disc {
   fill: var(--ink);
+  stroke: var(--action);
+  stroke-width: 2;
 }
 
 .daylight {
@@ -86,7 +96,7 @@ html {
 }
 
 .pin,
-.labels > * {
+.label {
   position: absolute;
   top: 50%;
   left: 50%;
@@ -103,7 +113,7 @@ html {
   pointer-events: auto;
 }
 
-.outside-rim {
+.label {
   padding: 4px 8px;
   border: 1px solid var(--frost);
   border-radius: 12px;
@@ -117,20 +127,8 @@ html {
     rotate(calc(-1 * var(--azimuth)));
 }
 
-.outside-rim::first-line {
+.label::first-line {
   color: var(--ink);
   font-size: 14px;
   line-height: 17px;
-}
-
-.along-line {
-  padding: 0 5px;
-  border-radius: 8px;
-  background: var(--ground);
-  font:
-    11px/16px Outfit,
-    sans-serif;
-  white-space: pre;
-  transform: translate(-50%, -50%) rotate(var(--azimuth)) translateY(-58px) rotate(var(--upright))
-    translateY(12px);
 }

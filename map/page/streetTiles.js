@@ -4,7 +4,7 @@ import { toByteArray } from 'base64-js'
 import { MercatorCoordinate } from 'maplibre-gl'
 
 import { tellApp } from './bridge'
-import { STREETS_MAX_ZOOM, STREETS_MIN_ZOOM } from '../../utils/map/zooms'
+import { STREETS_MAX_ZOOM, STREETS_MIN_ZOOM } from '../../utils/map/coverage'
 
 export const STREETS_SOURCE = {
   type: 'vector',

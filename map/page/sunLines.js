@@ -42,28 +42,22 @@ export const SUN_LINE_LAYERS = [
   },
 ]
 
-export function drawSunLines(map, { focus, sunLines: { events, sun, arc } }) {
-  const line = (azimuth, properties) =>
-    lineFeature(sightLine(focus, azimuth, LINE_LENGTH_M), properties)
+const withColour = (event) => ({ ...event, colour: LINE_COLORS[event.kind] })
 
-  const sunColour = sun.isUp ? LINE_COLORS.sun : colors.muted
+export function drawSunLines(map, { focus, sunLines: { official, visible, sun, arc } }) {
+  const line = ({ azimuth, colour }, { isDashed }) =>
+    lineFeature(sightLine(focus, azimuth, LINE_LENGTH_M), { colour, isDashed })
+
   const lines = [
-    line(sun.azimuth, { colour: sunColour, isDashed: !sun.isUp }),
-    ...events.map(({ kind, azimuth, isOnSkyline }) =>
-      line(azimuth, { colour: LINE_COLORS[kind], isDashed: isOnSkyline })
-    ),
+    line({ ...sun, colour: sun.isUp ? LINE_COLORS.sun : colors.muted }, { isDashed: !sun.isUp }),
+    ...official.map((event) => line(withColour(event), { isDashed: false })),
+    ...visible.map((event) => line(withColour(event), { isDashed: true })),
   ]
-  const labels = events.map(({ kind, azimuth, isOnSkyline, text }) => ({
-    text,
-    azimuth,
-    colour: LINE_COLORS[kind],
-    className: isOnSkyline ? 'along-line' : 'outside-rim',
-  }))
 
   map.getSource('lines').setData(collectionOf(lines))
   drawDialArc(arc)
   drawDialSun(sun)
-  drawDialLabels(labels)
+  drawDialLabels(official.map(withColour))
 }
 
 function landmarkFeatures(place, landmark) {

@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js'
 import { inflateSync } from 'fflate'
 
-import { WORLD_MAX_ZOOM } from '../../utils/map/zooms'
+import { WORLD_MAX_ZOOM } from '../../utils/map/coverage'
 
 export const WORLD_SOURCE = {
   type: 'vector',

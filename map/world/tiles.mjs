@@ -2,7 +2,7 @@ import { deflateSync } from 'fflate'
 import GeoJSONVT from 'geojson-vt'
 import vtPbf from 'vt-pbf'
 
-import { WORLD_MAX_ZOOM } from '../../utils/map/zooms.js'
+import { WORLD_MAX_ZOOM } from '../../utils/map/coverage.js'
 
 // Twice the usual grid, which puts a town within 40 m of its place at the last zoom.
 const EXTENT = 8192

@@ -11,7 +11,7 @@ import { openMap, sayFrom, slideTo } from '../support/map'
 
 const IN_TOKYO = { lat: 35.68, lon: 139.66 }
 
-const labelsOf = (page) => page.scene.sunLines.events.map(({ text }) => text.replace(/\s/g, ' '))
+const labelsOf = (page) => page.scene.sunLines.official.map(({ text }) => text.replace(/\s/g, ' '))
 
 test('with no place, the Map asks for one', async () => {
   await openMap()
@@ -37,7 +37,10 @@ test('a ridge adds a line to the visible sunset', async () => {
   const api = fakeApi({ terrain: WESTERN_RIDGE })
   const { page } = await openMap({ at: '2027-09-23T12:00Z', here: INNSBRUCK, api })
 
-  expect(labelsOf(page)).toContain('Visible 18:15')
+  expect(page.scene.sunLines.visible).toMatchObject([
+    { kind: 'sunset', azimuth: expect.closeTo(260.5, 0) },
+  ])
+  expect(screen.getByText('Visible 18:15')).toBeOnTheScreen()
 })
 
 test('in polar night it says why there are no lines', async () => {
@@ -45,6 +48,12 @@ test('in polar night it says why there are no lines', async () => {
 
   expect(labelsOf(page)).toEqual([])
   expect(screen.getAllByText('Sun does not rise')).toHaveLength(2)
+})
+
+test('a place at the pole is drawn at the edge of the map', async () => {
+  const { page } = await openMap({ here: { ...LONGYEARBYEN, lat: 90 } })
+
+  expect(page.scene.focus.lat).toBe(85)
 })
 
 test('the date slider moves the lines to midsummer', async () => {

@@ -37,7 +37,7 @@ test('with hills known, the dates are those on the skyline', async () => {
 test('the sunset line moves onto the landmark', async () => {
   const page = await aimAt(TO_THE_WEST)
 
-  expect(page.scene.sunLines.events.at(-1).azimuth).toBeCloseTo(280.7, 0)
+  expect(page.scene.sunLines.official.at(-1).azimuth).toBeCloseTo(280.7, 0)
 })
 
 test('it says so when the sun never sets that way, and where it does', async () => {

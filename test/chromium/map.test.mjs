@@ -91,6 +91,14 @@ describe('the map page, from file:// with no network', { timeout: 300000 }, () =
     assert.ok(layers.includes('solid-lines'))
   })
 
+  test('keeps the pin between controls that are measured late', async () => {
+    await openAt(LISBON)
+    await map.show({ insets: { top: 100, bottom: 300 } })
+    const { y } = await map.page.evaluate((pin) => window.rimlightMap.project(pin), LISBON)
+
+    assert.equal(Math.round(y), PIN.y - 100)
+  })
+
   test('opens on the streets where the app has tiles for them', async () => {
     await openAt(SAN_FRANCISCO, { answerTile: withStreets })
 

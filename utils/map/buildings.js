@@ -2,6 +2,7 @@
 
 import { clamp, RADIANS_PER_DEGREE, roundTo } from '../numbers.js'
 import { LARGEST_BOX_SIDE_M } from './buildingBox.js'
+import { onTheMap } from './coverage.js'
 import { EARTH_RADIUS_M } from '../places/geometry.js'
 
 // A shadow grows without end as the sun sinks. This is a 50 m tower's as golden hour begins.
@@ -13,7 +14,6 @@ const SPARE_M = 300
 const GRID_DEG = 0.002
 // Just inside the limit, since a box is a little wider on the side that faces the equator.
 const LONGEST_REACH_M = 0.49 * LARGEST_BOX_SIDE_M
-const MAP_EDGE_DEG = 85
 
 const middleOf = ([west, south, east, north]) => [(west + east) / 2, (south + north) / 2]
 
@@ -25,7 +25,6 @@ function boxAround([lon, lat], [west, south, east, north], spareM) {
   const degreeM = EARTH_RADIUS_M * RADIANS_PER_DEGREE
   const sideways = reachDeg(east - west, degreeM * Math.cos(lat * RADIANS_PER_DEGREE))
   const upwards = reachDeg(north - south, degreeM)
-  const onTheMap = (latitude) => clamp(latitude, -MAP_EDGE_DEG, MAP_EDGE_DEG)
   return [lon - sideways, onTheMap(lat - upwards), lon + sideways, onTheMap(lat + upwards)]
 }
 

@@ -1,10 +1,11 @@
 import { mix } from '../numbers.js'
 import { sunPosition, UPPER_EDGE_DEG } from '../sun/position.js'
 import { solarDay } from '../sun/solarDay.js'
-import { sunEvent } from '../sun/sunEvent.js'
+import { EVENT_OF_SIDE, sunEvent } from '../sun/sunEvent.js'
 import { visibleEvent } from '../sun/visibleEvent.js'
 import { DAY_MS } from '../time/units.js'
 
+const SIDES = ['am', 'pm']
 const ARC_LEGS = 48
 // The instant of sunrise or sunset itself counts as up, whichever way its last digit falls.
 const ROUNDING_DEG = 0.01
@@ -27,30 +28,24 @@ function sunArc(place, date) {
   )
 }
 
-function eventLines(site, date, side, format) {
-  const time = (instant) => format.time(instant, site.place.timezone, date)
-  const { kind, at, azimuth } = sunEvent(site, date, side)
-  const visible = visibleEvent(site, date, side)
-
-  const lines = []
-  if (at) {
-    const text = `${time(at)}\n${format.bearing(azimuth)}`
-    lines.push({ kind, azimuth, text, isOnSkyline: false })
-  }
-  if (visible.at && visible.state !== 'open') {
-    const text = format.t('sun.visible.hills', { time: time(visible.at) })
-    lines.push({ kind, azimuth: visible.azimuth, text, isOnSkyline: true })
-  }
-  return lines
+/** A date's sunrise or sunset on the skyline, or null if that is no different from the official one. */
+export function movedEvent(site, date, side) {
+  const { state, at, azimuth } = visibleEvent(site, date, side)
+  return at && state !== 'open' ? { kind: EVENT_OF_SIDE[side], at, azimuth } : null
 }
 
-/**
- * What the Map draws around a site for a date and a moment `at` in it. Each sunrise and sunset has
- * a line, and a second one where the skyline moves it.
- */
+/** What the Map draws around a site for a date, and for the moment `at` in it. */
 export function sunLines(site, { date, at }, format) {
+  function labelled(event) {
+    const time = format.time(event.at, site.place.timezone, date)
+    const { kind, azimuth } = event
+    return { kind, azimuth, text: `${time}\n${format.bearing(azimuth)}` }
+  }
+  const events = SIDES.map((side) => sunEvent(site, date, side))
+
   return {
-    events: ['am', 'pm'].flatMap((side) => eventLines(site, date, side, format)),
+    official: events.filter((event) => event.at).map(labelled),
+    visible: SIDES.map((side) => movedEvent(site, date, side)).filter(Boolean),
     sun: sunAt(site.place, at),
     arc: sunArc(site.place, date),
   }
