@@ -1,6 +1,6 @@
 // A view is a box as the map reports it, whose longitudes run on past ±180°.
 
-import { clamp, RADIANS_PER_DEGREE, roundTo } from '../numbers.js'
+import { RADIANS_PER_DEGREE, roundTo } from '../numbers.js'
 import { LARGEST_BOX_SIDE_M } from './buildingBox.js'
 import { onTheMap } from './coverage.js'
 import { EARTH_RADIUS_M } from '../places/geometry.js'
