@@ -20,6 +20,7 @@ export function backgroundServices(overrides) {
     glance: fakeGlance(),
     notifications: fakeNotifications(),
     push: fakePush(),
+    turns: { giveWay: async () => {} },
     ...overrides,
   }
 }
