@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import RoundButton from './RoundButton'
 import Text from './Text'
-import { colors, spacing } from './theme'
+import { spacing } from './theme'
 
 function Backdrop(props) {
   return (
