@@ -3,7 +3,7 @@ import { readFileSync, statSync } from 'node:fs'
 import path from 'node:path'
 import { before, describe, test } from 'node:test'
 
-import { run, scratchFolder } from '../native/support/tools.mjs'
+import { ROOT, run, scratchFolder } from '../native/support/tools.mjs'
 
 const env = {
   ...process.env,
@@ -18,11 +18,10 @@ const megabytes = (files) =>
 
 function exportBundle(project, platform) {
   const folder = scratchFolder()
-  run(
-    'npx',
-    ['expo', 'export', project, '--platform', platform, '--source-maps', '--output-dir', folder],
-    { env }
-  )
+  run('npx', ['expo', 'export', '--platform', platform, '--source-maps', '--output-dir', folder], {
+    env,
+    cwd: path.join(ROOT, project),
+  })
 
   const readJson = (file) => JSON.parse(readFileSync(path.join(folder, file)))
   const { bundle, assets } = readJson('metadata.json').fileMetadata[platform]
