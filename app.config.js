@@ -24,7 +24,8 @@ module.exports = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.security.application-groups': [`group.${IDENTIFIER}`] },
-    infoPlist: systemTexts.ios,
+    // AsyncStorage would otherwise stay out of backups, and a new phone would have no journal.
+    infoPlist: { ...systemTexts.ios, RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
     package: IDENTIFIER,
@@ -65,7 +66,8 @@ module.exports = {
       'expo-camera',
       { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // Its own backup rules would leave out everything that Rimlight saves.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     'expo-background-task',
     './plugins/withFreshLinks',
     './plugins/withPhotos',

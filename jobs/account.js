@@ -3,6 +3,8 @@ import withSession from './sync/withSession'
 import { enableSync, recordSignIn, recordSignOut, useAccount } from '../stores/account'
 import { journal } from '../stores/journal'
 import { currentFormat } from '../stores/preferences'
+import BackendError from '../utils/account/BackendError'
+import { hasPhotoToFetch } from '../utils/sync/merge'
 
 /** Asks first if the entries on this phone were last synced with another account. */
 export async function switchSyncOn({ dialogs }) {
@@ -40,10 +42,25 @@ export async function signOut({ accountApi, session }) {
     .catch(() => {})
 }
 
-/** Deletes nothing until every entry and photo is on this phone. */
+function agreesToLosePhotos({ dialogs }, count) {
+  const { t } = currentFormat()
+  return dialogs.confirm({
+    title: t('account.deletion.title'),
+    message: t('account.deletion.photosMissing', { count }),
+    confirmLabel: t('common.delete'),
+    cancelLabel: t('common.cancel'),
+    isDestructive: true,
+  })
+}
+
+/** Deletes nothing until every entry and photo is on this phone, or the user gives up the rest. */
 export function deleteAccount(services) {
   return withSession(services, async (phone) => {
     await fetchEverything(phone)
+    const missing = phone.journal.all().filter(hasPhotoToFetch).length
+    if (missing > 0 && !(await agreesToLosePhotos(services, missing)))
+      throw new BackendError('failed')
+
     await phone.backend.deleteAccount()
     recordSignOut()
     await services.session.clear()

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto'
 import { journal } from '../stores/journal'
 import { siteOf } from '../stores/sites'
 import { changeEntries } from '../utils/journal/changeEntries'
-import { fieldsOf } from '../utils/journal/draft'
+import { draftOf, fieldsOf } from '../utils/journal/draft'
 import { deletedEntry, editedEntry, newEntry } from '../utils/journal/entry'
 
 // The photo is written before the entry that names it, and taken back if that entry is not saved.
@@ -29,9 +29,10 @@ export async function addEntry({ photos }, draft) {
 }
 
 /** As `addEntry`. An entry that another phone has deleted meanwhile stays deleted. */
-export async function editEntry({ photos }, id, draft) {
-  await saveWithPhoto(photos, { id, photoUri: draft.photoUri }, (entry, photo) => {
+export async function editEntry({ photos }, id, edits) {
+  await saveWithPhoto(photos, { id, photoUri: edits.photoUri }, (entry, photo) => {
     if (!entry || entry.deleted) return entry
+    const draft = { ...draftOf(entry), ...edits }
     return editedEntry(entry, { ...photo, ...fieldsFor(draft, entry) }, Date.now())
   })
 }

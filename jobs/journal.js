@@ -38,8 +38,8 @@ const lookUpEntries = oneAtATime(({ api }) =>
 
 /** Removes the photo that is left over when the app is killed in the middle of a save. */
 async function removeStrayPhotos({ photos }) {
-  // An entry that could not be read may own any of them.
-  if (journal.state().unreadableCount > 0) return
+  // An entry that could not be read, or a journal that did not come back from a backup, may own them.
+  if (journal.state().unreadableCount > 0 || journal.all().length === 0) return
 
   const paths = await photos.list()
   const inUse = new Set(journal.all().map((entry) => entry.localPhotoUri))

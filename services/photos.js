@@ -40,6 +40,12 @@ export const photos = {
     return resizedUri
   },
 
+  /** Deletes what `resize` made. */
+  discard(uri) {
+    const file = new File(uri)
+    if (file.exists) file.delete()
+  },
+
   /** Keeps what `resize` made, with a thumbnail, and gives its path. */
   keep: (photoId, uri) =>
     addPhoto(photoId, (file) => new File(uri).copy(file, { overwrite: true })),

@@ -20,8 +20,10 @@ export default function EntryForm({ entry, foundPlace }) {
   const { t } = useTranslation()
   const services = useServices()
   const { now } = useClock()
-  const { draft, hasChanges, change, setPhoto } = useEntryDraft(entry, foundPlace)
-  const leave = useLeaveGuard(hasChanges)
+  const { draft, edits, change, photoStatus, pickPhoto } = useEntryDraft(entry, foundPlace)
+  const hasChanges = Object.keys(edits).length > 0
+  const isPreparing = photoStatus === 'preparing'
+  const leave = useLeaveGuard(hasChanges || isPreparing)
   const [status, setStatus] = useState('editing')
   const page = useRef(null)
   const note = useRef(null)
@@ -38,7 +40,7 @@ export default function EntryForm({ entry, foundPlace }) {
     if (!hasChanges) return leave()
 
     setStatus('saving')
-    const saving = entry ? editEntry(services, entry.id, draft) : addEntry(services, draft)
+    const saving = entry ? editEntry(services, entry.id, edits) : addEntry(services, draft)
     await saving.then(leave, () => setStatus('failed'))
   }
 
@@ -50,7 +52,11 @@ export default function EntryForm({ entry, foundPlace }) {
   return (
     <>
       <Page ref={page} onLayout={keepNoteInView} onContentSizeChange={keepNoteInView}>
-        {entry && !uri ? <EntryPhoto entry={entry} /> : <PhotoField uri={uri} onPick={setPhoto} />}
+        {entry && !uri ? (
+          <EntryPhoto entry={entry} />
+        ) : (
+          <PhotoField uri={uri} status={photoStatus} onPick={pickPhoto} />
+        )}
         {isStarted && (
           <DraftFields draft={draft} faults={shownFaults} noteRef={note} onChange={change} />
         )}
@@ -63,7 +69,12 @@ export default function EntryForm({ entry, foundPlace }) {
               {t('journal.editor.unfinished', { fields: faultNames.join(', ') })}
             </FieldError>
           )}
-          <Button label={t('common.save')} isBusy={status === 'saving'} onPress={save} />
+          <Button
+            label={t('common.save')}
+            isBusy={status === 'saving'}
+            disabled={isPreparing}
+            onPress={save}
+          />
         </Footer>
       )}
     </>

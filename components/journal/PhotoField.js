@@ -1,10 +1,8 @@
 import { Image } from 'expo-image'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, View } from 'react-native'
 
-import useServices from '../../hooks/useServices'
-import importPhoto from '../../jobs/importPhoto'
+import useSettingsAction from '../../hooks/useSettingsAction'
 import { MOST_PHOTO_MEGABYTES } from '../../utils/journal/entry'
 import Button from '../Button'
 import EmptyState from '../EmptyState'
@@ -27,38 +25,27 @@ function Preparing() {
 
 function Problem({ status }) {
   const { t } = useTranslation()
-  const { links } = useServices()
+  const openSettings = useSettingsAction()
 
   return (
     <Notice
       color={colors.danger}
       message={t(`journal.editor.photoProblem.${status}`, { most: MOST_PHOTO_MEGABYTES })}
-      action={
-        status === 'denied' && { label: t('common.openSettings'), onPress: links.openSettings }
-      }
+      action={status === 'denied' && openSettings}
     />
   )
 }
 
 /** The photo at `uri` with ways to replace it or, before there is one, ways to get one. */
-export default function PhotoField({ uri, onPick }) {
+export default function PhotoField({ uri, status, onPick }) {
   const { t } = useTranslation()
-  const services = useServices()
-  const [status, setStatus] = useState('ok')
-
-  async function pick(source) {
-    setStatus('preparing')
-    const photo = await importPhoto(services, source)
-    setStatus(photo.status)
-    if (photo.status === 'ok') onPick(photo)
-  }
 
   if (status === 'preparing') return <Preparing />
 
   const buttonFor = (source, icon) => ({
     icon,
     label: t(`journal.editor.${source}`),
-    onPress: () => pick(source),
+    onPress: () => onPick(source),
   })
   const library = buttonFor('library', 'images')
   const camera = buttonFor('camera', 'camera')

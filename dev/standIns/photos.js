@@ -25,6 +25,7 @@ async function keepBlob(photoId, blob) {
 
 export const photos = {
   resize: (uri) => resizeImage(uri, PREVIEW_EDGE_PX),
+  discard: (uri) => URL.revokeObjectURL(uri),
   keep: async (photoId, uri) => keepBlob(photoId, await (await fetch(uri)).blob()),
   keepBytes: (photoId, bytes) => keepBlob(photoId, new Blob([bytes], { type: 'image/jpeg' })),
   readBytes: async (path) => (await fetch(photos.uri(path))).bytes(),

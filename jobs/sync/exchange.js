@@ -18,6 +18,8 @@ export async function exchange(phone) {
 /** Brings everything that the backend holds to the phone, and sends nothing. */
 export async function fetchEverything(phone) {
   await phone.journal.load()
+  // From the start, in case an entry that was pulled long ago can no longer be read here.
+  phone.cursor.save(null)
   await pullChanges(phone)
   await downloadPhotos(phone)
 }

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit'
+
 import { recordSessionEnd, savedCursor, useAccount } from '../../stores/account'
 import { journal } from '../../stores/journal'
 import BackendError from '../../utils/account/BackendError'
@@ -25,14 +27,12 @@ async function run({ accountApi, photos, session }, work) {
   }
 }
 
-let lastRun = Promise.resolve()
+const inTurn = pLimit(1)
 
 /**
  * Runs `work(phone)` as the signed-in user, after any such work that is under way. Signing out or
  * switching sync off calls its requests off, and a refused token ends the session.
  */
 export default function withSession(services, work) {
-  const start = () => run(services, work)
-  lastRun = lastRun.then(start, start)
-  return lastRun
+  return inTurn(run, services, work)
 }

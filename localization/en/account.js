@@ -69,6 +69,10 @@ export default {
     title: 'Delete your account?',
     message:
       'Your address, entries and photos are erased from our server for good. Your journal stays on this phone, and any photos that it lacks are downloaded first.',
+    photosMissing_one:
+      'One photo could not be downloaded. If you delete the account now, it is lost.',
+    photosMissing_other:
+      '{{count}} photos could not be downloaded. If you delete the account now, they are lost.',
     working: 'Saving your photos to this phone first…',
     failed: 'Your account has not been deleted. {{problem}}',
     done: 'Account deleted. Your journal is still on this phone.',

@@ -17,7 +17,7 @@ export default {
     },
     journal: {
       name: 'Journal',
-      text: 'It stays on this phone unless you sign in to sync. The server then keeps your email address, entries and photos until you delete your account.',
+      text: 'It stays on this phone unless you sign in to sync. The server then keeps your email address, entries and photos until you delete your account. Either way, a photo’s date and its position to about a kilometre are sent to name and score it.',
     },
     tracking: {
       name: 'No tracking',

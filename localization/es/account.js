@@ -69,6 +69,10 @@ export default {
     title: '¿Eliminar tu cuenta?',
     message:
       'Tu dirección, tus entradas y tus fotos se borrarán de nuestro servidor para siempre. Tu diario se queda en este teléfono, y antes se descargan las fotos que le falten.',
+    photosMissing_one:
+      'No se ha podido descargar una foto. Si eliminas la cuenta ahora, se perderá.',
+    photosMissing_other:
+      'No se han podido descargar {{count}} fotos. Si eliminas la cuenta ahora, se perderán.',
     working: 'Guardando antes tus fotos en este teléfono…',
     failed: 'Tu cuenta no se ha eliminado. {{problem}}',
     done: 'Cuenta eliminada. Tu diario sigue en este teléfono.',

@@ -17,7 +17,7 @@ export default {
     },
     journal: {
       name: 'Diario',
-      text: 'Se queda en este teléfono salvo que inicies sesión para sincronizarlo. Entonces el servidor guarda tu correo, tus entradas y tus fotos hasta que elimines la cuenta.',
+      text: 'Se queda en este teléfono salvo que inicies sesión para sincronizarlo. Entonces el servidor guarda tu correo, tus entradas y tus fotos hasta que elimines la cuenta. En cualquier caso, se envían la fecha de cada foto y su posición aproximada para nombrarla y puntuarla.',
     },
     tracking: {
       name: 'Sin rastreo',

@@ -69,6 +69,10 @@ export default {
     title: 'Supprimer votre compte\u00a0?',
     message:
       'Votre adresse, vos entrées et vos photos seront définitivement effacées de notre serveur. Votre journal reste sur ce téléphone, et les photos manquantes sont d’abord téléchargées.',
+    photosMissing_one:
+      'Une photo n’a pas pu être téléchargée. Si vous supprimez le compte maintenant, elle sera perdue.',
+    photosMissing_other:
+      '{{count}} photos n’ont pas pu être téléchargées. Si vous supprimez le compte maintenant, elles seront perdues.',
     working: 'Enregistrement de vos photos sur ce téléphone…',
     failed: 'Votre compte n’a pas été supprimé. {{problem}}',
     done: 'Compte supprimé. Votre journal reste sur ce téléphone.',

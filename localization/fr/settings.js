@@ -17,7 +17,7 @@ export default {
     },
     journal: {
       name: 'Journal',
-      text: 'Il reste sur ce téléphone, sauf si vous vous connectez pour le synchroniser. Le serveur garde alors votre adresse e-mail, vos entrées et vos photos jusqu’à la suppression du compte.',
+      text: 'Il reste sur ce téléphone, sauf si vous vous connectez pour le synchroniser. Le serveur garde alors votre adresse e-mail, vos entrées et vos photos jusqu’à la suppression du compte. Dans tous les cas, la date d’une photo et sa position à un kilomètre près sont envoyées pour la nommer et la noter.',
     },
     tracking: {
       name: 'Aucun pistage',

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
+import { useAccount } from '../../stores/account'
 import { journal } from '../../stores/journal'
 import { fakeDialogs } from '../fakes/phone'
 import { fakeSession } from '../fakes/session'
@@ -155,6 +156,16 @@ describe('deleting the account', () => {
 
     expect(accountApi.log).not.toContain('deleteAccount')
     expect(screen.getByText(/has not been deleted.*Free some space/)).toBeOnTheScreen()
+  })
+
+  test('a photo that cannot be had gets a second question', async () => {
+    const { accountApi, dialogs } = await withEntryOnlyOnServer()
+    accountApi.journalOf(useAccount.getState().userId).calls.downloadPhoto = () => null
+    dialogs.confirm.mockResolvedValueOnce(true).mockResolvedValueOnce(false)
+    await tap('Delete account')
+
+    expect(dialogs.confirm.mock.lastCall[0].message).toMatch(/^One photo could not be downloaded/)
+    expect(accountApi.log).not.toContain('deleteAccount')
   })
 
   test('nothing is deleted if the user thinks better of it', async () => {

@@ -11,6 +11,7 @@ export function fakePhotos() {
     isFull: false,
 
     resize: async (uri) => uri,
+    discard() {},
     keep: (photoId, uri) => photos.keepBytes(photoId, new TextEncoder().encode(uri)),
     async keepBytes(photoId, bytes) {
       if (photos.isFull) throw new Error('No space left on device')

@@ -1,6 +1,8 @@
 // Each entry has a storage key of its own. A save then touches no other entry, and no value comes
 // near the 2 MB that Android can read.
 
+import pLimit from 'p-limit'
+
 const KEY_PREFIX = 'rimlight.entry.'
 const VERSION = 1
 // AsyncStorage compares each key of a read with every other, and the screen can draw between reads.
@@ -28,7 +30,7 @@ export function createJournal(storage) {
   let state = { status: 'loading', unreadableCount: 0 }
   let shown = null
   let loading = null
-  let lastWrite = Promise.resolve()
+  const inTurn = pLimit(1)
 
   function announce(changes) {
     shown = null
@@ -108,11 +110,7 @@ export function createJournal(storage) {
      * turns, so `change` sees the latest version. Nothing shows until it is in storage. Gives
      * `{ id, before, after }` for each entry that changed.
      */
-    update(ids, change) {
-      const start = () => write(ids, change)
-      lastWrite = lastWrite.then(start, start)
-      return lastWrite
-    },
+    update: (ids, change) => inTurn(write, ids, change),
 
     /** `listener` gets each update's changes, and an empty list when loading ends. */
     subscribe(listener) {

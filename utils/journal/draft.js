@@ -27,6 +27,12 @@ export function draftOf({ takenAt, place, placeId, rating, note }) {
   }
 }
 
+/** The fields that the user has changed. The rest may have been edited on another phone meanwhile. */
+export function editsBetween(first, draft) {
+  const isEdited = ([field, value]) => JSON.stringify(value) !== JSON.stringify(first[field])
+  return Object.fromEntries(Object.entries(draft).filter(isEdited))
+}
+
 export function momentClock(moment, timezone) {
   return 'at' in moment ? wallClock(moment.at, timezone) : moment
 }

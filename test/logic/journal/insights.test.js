@@ -78,12 +78,17 @@ test('ratings are averaged for each label of the forecast', () => {
   expect(forecast.labels.map(({ averageRating }) => averageRating)).toEqual([1, null, 3, 4.5])
 })
 
-test('a hidden sky has a dot of its own, and counts under no label', () => {
+describe('a hidden sky', () => {
   const hidden = anEntry({ rating: 1, sky: { score: 68, hidden: 'lowCloud' } })
   const { dots, labels } = insightsOf([hidden, scored(68, 1), scored(68, 4)]).forecast
 
-  expect(dots.map(({ isHidden }) => isHidden)).toEqual([true, false, false])
-  expect(labels).toContainEqual({ label: 'good', averageRating: 2.5 })
+  test('has a dot of its own', () => {
+    expect(dots.map(({ isHidden }) => isHidden)).toEqual([true, false, false])
+  })
+
+  test('counts under no label', () => {
+    expect(labels).toContainEqual({ label: 'good', averageRating: 2.5 })
+  })
 })
 
 test('the chart has a bounded number of dots however large the journal', () => {

@@ -4,7 +4,7 @@ import { addEntry, deleteEntry, editEntry } from '../../../jobs/entries'
 import { tendJournal, watchJournal } from '../../../jobs/journal'
 import { journal } from '../../../stores/journal'
 import { createJournal, entryKey } from '../../../utils/journal/createJournal'
-import { draftOf } from '../../../utils/journal/draft'
+import { draftOf, editsBetween } from '../../../utils/journal/draft'
 import { DAY_MS } from '../../../utils/time/units'
 import { fakePhotos } from '../../fakes/photos'
 import { anEntry, putEntries } from '../../fixtures/entries'
@@ -98,8 +98,9 @@ describe('deleting', () => {
 })
 
 describe('a photo that no entry names', () => {
-  async function photosAfterLaunch({ ageMs }) {
+  async function photosAfterLaunch({ ageMs, hasLostEntries = false }) {
     const phone = await phoneWith(ENTRY)
+    if (hasLostEntries) await journal.update([ENTRY.id], () => null)
     await phone.photos.keep('stray', 'file:///cache/stray.jpg')
     phone.photos.writtenAt = () => Date.now() - ageMs
 
@@ -111,6 +112,10 @@ describe('a photo that no entry names', () => {
 
   test('is removed at a later launch', async () => {
     expect(await photosAfterLaunch({ ageMs: 2 * DAY_MS })).toEqual([ENTRY.localPhotoUri])
+  })
+
+  test('stays if the journal is empty, as after a restore that brought only files', async () => {
+    expect(await photosAfterLaunch({ ageMs: 2 * DAY_MS, hasLostEntries: true })).toHaveLength(2)
   })
 
   test('stays while it is new', async () => {
@@ -147,4 +152,13 @@ describe('looking up a score', () => {
 
     expect(journal.get(ENTRY.id)).toMatchObject({ place: { name: 'Paris' }, sky: null })
   })
+})
+
+test('an edit keeps what another phone changed while the editor was open', async () => {
+  const phone = await phoneWith(ENTRY)
+  const opened = draftOf(ENTRY)
+  await journal.update([ENTRY.id], (entry) => ({ ...entry, note: 'From the other phone' }))
+  await editEntry(phone, ENTRY.id, editsBetween(opened, { ...opened, rating: 1 }))
+
+  expect(journal.get(ENTRY.id)).toMatchObject({ note: 'From the other phone', rating: 1 })
 })
