@@ -16,8 +16,8 @@ export default function useChoosePlace() {
   const { dialogs, location } = useServices()
 
   async function shouldBecomeHere(place) {
-    const { here, fixZone } = usePlaces.getState()
-    if (fixZone && (await location.isAllowed())) return false
+    const { here, isHereFromFix } = usePlaces.getState()
+    if (isHereFromFix && (await location.isAllowed())) return false
 
     const count = useRules.getState().rules.filter(followsHere).length
     if (count === 0 || !here || positionKey(here) === positionKey(place)) return true

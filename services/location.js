@@ -1,8 +1,12 @@
 import * as Location from 'expo-location'
 import pTimeout from 'p-timeout'
 
+import { MINUTE_MS } from '../utils/time/units'
+
 // The system waits for ever for a fix indoors.
 const FIX_TIMEOUT_MS = 12000
+// An older one may be from before a flight.
+const OLDEST_FIX_MS = 10 * MINUTE_MS
 
 async function findPosition() {
   const fresh = Location.getCurrentPositionAsync({
@@ -11,7 +15,7 @@ async function findPosition() {
     mayShowUserSettingsDialog: false,
   })
   return pTimeout(fresh, { milliseconds: FIX_TIMEOUT_MS })
-    .catch(() => Location.getLastKnownPositionAsync())
+    .catch(() => Location.getLastKnownPositionAsync({ maxAge: OLDEST_FIX_MS }))
     .catch(() => null)
 }
 

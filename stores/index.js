@@ -13,10 +13,18 @@ export const SAVED_STORES = [...IRREPLACEABLE, useEntitlement, useForecasts, use
 
 const isUnread = (store) => !store.persist.hasHydrated()
 
-/** Rejects if the user's own data cannot be read, since carrying on would write over it. */
-export async function loadStores() {
+async function readStores() {
   await Promise.all(SAVED_STORES.filter(isUnread).map((store) => store.persist.rehydrate()))
 
   const unread = IRREPLACEABLE.find(isUnread)
   if (unread) throw new Error(`Could not read ${unread.persist.getOptions().name}`)
+}
+
+let reading = null
+
+/** Rejects if the user's own data cannot be read, since carrying on would write over it. */
+export function loadStores() {
+  // The screens and the background task can start together, and zustand drops the earlier read.
+  reading ??= readStores().finally(() => (reading = null))
+  return reading
 }

@@ -1,4 +1,5 @@
 import createSavedStore from './createSavedStore'
+import { useDevice } from './device'
 import { distanceM, positionKey } from '../utils/places/geometry'
 import { HERE_ID, placeAt, withTown } from '../utils/places/place'
 
@@ -11,8 +12,9 @@ export const usePlaces = createSavedStore({
   initial: {
     // The phone's last known position or, without location, the last searched place.
     here: null,
-    // The phone's own zone at the last fix. Null while Here is a searched place.
-    fixZone: null,
+    isHereFromFix: false,
+    // The phone's own zone when Here was last set or confirmed.
+    hereZone: null,
     spots: [],
     // A place that is being looked at without being saved.
     visited: null,
@@ -42,20 +44,27 @@ export function showPlace(place) {
 }
 
 export function recordFix(position, deviceZone) {
-  const { here, fixZone } = usePlaces.getState()
+  const { here, isHereFromFix, hereZone } = usePlaces.getState()
   const isSamePlace = here && distanceM(here, position) <= SAME_FIX_M
-  if (isSamePlace && fixZone === deviceZone) return
+  if (isSamePlace && isHereFromFix && hereZone === deviceZone) return
 
   usePlaces.setState({
     here: isSamePlace ? here : { ...placeAt(position), id: HERE_ID },
-    fixZone: deviceZone,
+    isHereFromFix: true,
+    hereZone: deviceZone,
   })
 }
 
 /** For a phone without location: a searched place stands in for Here, and is shown. */
 export function moveHereTo(place) {
   const here = { ...place, id: HERE_ID }
-  usePlaces.setState({ here, fixZone: null, activeId: HERE_ID, visited: null })
+  usePlaces.setState({
+    here,
+    isHereFromFix: false,
+    hereZone: useDevice.getState().timezone,
+    activeId: HERE_ID,
+    visited: null,
+  })
 }
 
 /** Gives every place at a position its nearest town. */

@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import useLocate from '../../hooks/useLocate'
 import useServices from '../../hooks/useServices'
+import useSettingsAction from '../../hooks/useSettingsAction'
 import { scheduleAlerts } from '../../jobs/alerts'
 import { useAlertStatus } from '../../stores/alertStatus'
+import { usePlaces } from '../../stores/places'
 import { obstaclesTo } from '../../utils/alerts/obstacles'
 import Notice from '../Notice'
 
@@ -11,12 +14,15 @@ import Notice from '../Notice'
 export default function AlertBanners({ inputs }) {
   const { t } = useTranslation()
   const services = useServices()
+  const navigation = useNavigation()
+  const hasLocation = usePlaces((places) => places.isHereFromFix)
   const status = useAlertStatus()
   const { locate, isLocating } = useLocate()
 
   const schedule = () => scheduleAlerts(services)
-  const openSettings = { label: t('common.openSettings'), onPress: services.links.openSettings }
+  const openSettings = useSettingsAction()
   const findPosition = { label: t('common.useLocation'), onPress: locate, isBusy: isLocating }
+  const search = { label: t('common.searchPlace'), onPress: () => navigation.navigate('Search') }
   const allowAlarms = {
     label: t('alerts.banner.allowAlarms'),
     onPress: () => services.alarms.requestAccess().then(schedule),
@@ -31,8 +37,8 @@ export default function AlertBanners({ inputs }) {
     denied: openSettings,
     inexact: allowAlarms,
     noFullScreen: allowAlarms,
-    away: findPosition,
-    noPlace: findPosition,
+    away: hasLocation ? findPosition : search,
+    noPlace: search,
     failed: { label: t('common.retry'), onPress: schedule },
   }
 

@@ -22,7 +22,7 @@ export default function NextAlert({ alert, now }) {
   return (
     <Panel
       className='flex-row items-center gap-3 p-4'
-      onPress={() => openToday({ place: site.place, date })}
+      onPress={() => openToday({ place: site.place, date, side: event.side })}
     >
       <GradientFill colors={phaseLook(rule.phase).sky} />
       <View className='flex-1 gap-0.5'>

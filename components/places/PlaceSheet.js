@@ -27,7 +27,7 @@ export default function PlaceSheet({ active, onClose }) {
     <Sheet title={t('common.choosePlace')} onClose={onClose}>
       <Button kind='second' icon='search' label={t('common.searchPlace')} onPress={search} />
       <PlaceChoices places={selectAllPlaces(state)} chosenId={active.id} onChoose={choose} />
-      {!state.fixZone && (
+      {!state.isHereFromFix && (
         <Button
           kind='quiet'
           icon='navigate'

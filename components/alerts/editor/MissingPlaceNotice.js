@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import useSaveSpot from '../../../hooks/useSaveSpot'
@@ -20,8 +21,10 @@ function UnsavedPlaceNotice({ place }) {
 /** Why a draft has no times: its place is `unsaved` or deleted, or Here is not known yet. */
 export default function MissingPlaceNotice({ rule, unsaved }) {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   if (unsaved) return <UnsavedPlaceNotice place={unsaved} />
+  if (rule.placeId !== null) return <Notice message={t('alerts.state.spotGone')} />
 
-  const reason = rule.placeId === null ? 'alerts.banner.noPlace' : 'alerts.state.spotGone'
-  return <Notice message={t(reason)} />
+  const search = { label: t('common.searchPlace'), onPress: () => navigation.navigate('Search') }
+  return <Notice message={t('alerts.banner.noPlace')} action={search} />
 }

@@ -14,7 +14,7 @@ export default function PlaceRows({ rule, sites, onChange }) {
   const { t } = useTranslation()
   const format = useFormat()
   const [isChoosing, setIsChoosing] = useState(false)
-  const hasLocation = usePlaces(({ fixZone }) => fixZone !== null)
+  const hasLocation = usePlaces((places) => places.isHereFromFix)
   const places = Object.values(sites).map(({ place }) => place)
   const site = sites[placeIdOf(rule)]
   const followsHere = rule.placeId === null

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import ToggleRow from './ToggleRow'
 import useFormat from '../../../hooks/useFormat'
 import useGate from '../../../hooks/useGate'
-import { scoreLabel } from '../../../utils/sky/score'
+import { LABEL_FLOORS, scoreLabel } from '../../../utils/sky/score'
 import { scoreText } from '../../../utils/text/skyText'
 import RowGroup from '../../RowGroup'
 import StepSlider from '../../StepSlider'
@@ -12,7 +12,7 @@ import Text from '../../Text'
 import { colors } from '../../theme'
 
 // Where "Good" begins, and Today's answer turns to yes.
-const FIRST_MIN_SCORE = 55
+const FIRST_MIN_SCORE = LABEL_FLOORS.good
 
 /** A rule that `hadMinScore` when it was opened keeps that right after premium has lapsed. */
 export default function ScoreRows({ rule: { minScore }, hadMinScore, onChange }) {

@@ -40,3 +40,10 @@ test('a fix that never comes gives way to the last known one', async () => {
 
   expect(await result).toEqual(IN_LISBON)
 })
+
+test('a last known fix from before a flight is not asked for', async () => {
+  Location.getCurrentPositionAsync.mockRejectedValue(new Error('No signal'))
+  await location.locate()
+
+  expect(Location.getLastKnownPositionAsync).toHaveBeenLastCalledWith({ maxAge: 10 * MINUTE_MS })
+})

@@ -20,7 +20,7 @@ test('the token is held in the secure store until it is cleared', async () => {
   expect(await session.read()).toBeNull()
 })
 
-test('the token can be read on a locked phone, and stays out of backups', async () => {
+test('the token is kept for this phone alone, from its first unlock on', async () => {
   await session.save('secret')
 
   expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith(expect.any(String), 'secret', {

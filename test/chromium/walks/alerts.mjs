@@ -102,7 +102,7 @@ export default [
       ...savedRules({}, { phase: 'sunrise', isAlarm: true, latestTime: '07:30' }),
       'rimlight.places': {
         version: 1,
-        state: { here: asHere(INNSBRUCK), fixZone: INNSBRUCK.timezone },
+        state: { here: asHere(INNSBRUCK), isHereFromFix: true, hereZone: INNSBRUCK.timezone },
       },
     },
     async walk({ t, see, shot }) {

@@ -1,7 +1,7 @@
 import { scheduleAlerts } from '../../../jobs/alerts'
 import { prepare, refreshInBackground } from '../../../jobs/lifecycle'
 import { recordForecasts } from '../../../stores/forecasts'
-import { recordFix, usePlaces } from '../../../stores/places'
+import { moveHereTo, recordFix, usePlaces } from '../../../stores/places'
 import { findRule, removeRule, saveRule } from '../../../stores/rules'
 import { asHere, LONDON, NEW_YORK, PARIS, STRASBOURG } from '../../fixtures/places'
 import { GREAT_80, steadyForecast } from '../../fixtures/skies'
@@ -20,7 +20,7 @@ beforeEach(async () => {
   notifications = services.notifications
   alarms = services.alarms
   await prepare(services)
-  usePlaces.setState({ here: asHere(LONDON), fixZone: 'Europe/London' })
+  usePlaces.setState({ here: asHere(LONDON), isHereFromFix: true, hereZone: 'Europe/London' })
 })
 
 afterEach(() => jest.restoreAllMocks())
@@ -166,6 +166,14 @@ describe('a background run in a new time zone with no new fix', () => {
   beforeEach(() => schedule(SUNRISE_ALARM))
 
   test("holds back Here's sun alerts", async () => {
+    await wakeIn('America/New_York')
+
+    expect(alarms.pending()).toEqual([])
+  })
+
+  test('holds them back for a searched Here too', async () => {
+    await wakeIn('Europe/London')
+    moveHereTo(LONDON)
     await wakeIn('America/New_York')
 
     expect(alarms.pending()).toEqual([])

@@ -62,3 +62,10 @@ test('forecasts of places that were only looked at do not pile up', async () => 
 
   expect(Object.keys(useForecasts.getState().byKey)).toHaveLength(12)
 })
+
+test('the screens and the background task share one read when they start together', async () => {
+  const first = loadStores()
+
+  expect(loadStores()).toBe(first)
+  await first
+})
