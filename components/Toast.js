@@ -8,8 +8,9 @@ import { colors, spacing, TAB_BAR_PX } from './theme'
 import Touchable from './Touchable'
 import { hideToast, useToast } from '../stores/toast'
 
-// Long enough to read two lines and reach for Undo.
-const SHOWN_FOR_MS = 7000
+// Long enough to read two lines, and then to reach for Undo.
+const READING_MS = 4000
+const ACTING_MS = 7000
 
 /** Shows what `showToast` was last given, just above the tab bar. */
 export default function Toast() {
@@ -20,7 +21,7 @@ export default function Toast() {
     if (!toast) return undefined
 
     AccessibilityInfo.announceForAccessibility(toast.message)
-    const timer = setTimeout(hideToast, SHOWN_FOR_MS)
+    const timer = setTimeout(hideToast, toast.action ? ACTING_MS : READING_MS)
     return () => clearTimeout(timer)
   }, [toast])
 
@@ -34,7 +35,10 @@ export default function Toast() {
   return (
     <View
       className='absolute inset-x-4'
-      style={{ bottom: insets.bottom + TAB_BAR_PX + spacing.gap }}
+      style={{
+        bottom: insets.bottom + TAB_BAR_PX + spacing.gap,
+        pointerEvents: toast.action ? 'auto' : 'none',
+      }}
     >
       <FadeUp>
         <View className='min-h-[52px] flex-row items-center rounded-control border border-line bg-selected'>

@@ -1,10 +1,12 @@
-import { useEffect, useState } from 'react'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 
 import useServices from './useServices'
+import useSettingsAction from './useSettingsAction'
 import { publishGlance } from '../jobs/glance'
 import { useClock } from '../stores/clock'
+import { setRunningFor, useRunningCountdown } from '../stores/countdown'
 import { useGlanceUpdates } from '../stores/glance'
 import { changeSettings } from '../stores/settings'
 import { showToast } from '../stores/toast'
@@ -13,8 +15,9 @@ import { showToast } from '../stores/toast'
 export default function useCountdown() {
   const { t } = useTranslation()
   const services = useServices()
-  const { countdown, links, notifications } = services
-  const [runningFor, setRunningFor] = useState(null)
+  const { countdown, notifications } = services
+  const openSettings = useSettingsAction()
+  const { runningFor } = useRunningCountdown()
   const { now } = useClock()
   const updates = useGlanceUpdates(({ count }) => count)
 
@@ -24,8 +27,7 @@ export default function useCountdown() {
   }, [countdown, now, updates])
 
   function showRefusal() {
-    const action = { label: t('common.openSettings'), onPress: links.openSettings }
-    showToast({ message: t('glance.texts.countdownRefused'), action })
+    showToast({ message: t('glance.texts.countdownRefused'), action: openSettings })
   }
 
   // On Android the countdown is a notification.
@@ -41,6 +43,7 @@ export default function useCountdown() {
     if (outcome === 'started') setRunningFor(placeId)
     if (outcome === 'refused') showRefusal()
     if (outcome === 'none') showToast({ message: t('glance.texts.noCountdown') })
+    return outcome === 'started'
   }
 
   async function stop() {

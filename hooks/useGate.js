@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 
 import useIsPremium from './useIsPremium'
 import { isPremiumNow } from '../stores/entitlement'
+import { hideToast } from '../stores/toast'
 import { isUnlocked } from '../utils/premium/gates'
 
 /**
@@ -14,7 +15,11 @@ export default function useGate(feature, count) {
   const isLocked = !isUnlocked(feature, { isPremium: useIsPremium(), count })
 
   /** Without a `next` screen, a purchase comes back to the one that asked. */
-  const openPaywall = (next) => navigation.navigate('Paywall', { feature, next })
+  function openPaywall(next) {
+    // It would cover the prices.
+    hideToast()
+    navigation.navigate('Paywall', { feature, next })
+  }
 
   function open(screen, params) {
     if (isLocked) openPaywall({ screen, params })

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import useServices from './useServices'
+import useSettingsAction from './useSettingsAction'
 import { locateHere } from '../jobs/places'
 import { useLocating } from '../stores/locating'
 import { showPlace, usePlaces } from '../stores/places'
@@ -10,12 +11,12 @@ import { showToast } from '../stores/toast'
 export default function useLocate() {
   const { t } = useTranslation()
   const services = useServices()
+  const openSettings = useSettingsAction()
   const { isLocating } = useLocating()
 
   async function locate() {
     if ((await services.location.requestPermission()) !== 'granted') {
-      const action = { label: t('common.openSettings'), onPress: services.links.openSettings }
-      showToast({ message: t('common.locationOff'), action })
+      showToast({ message: t('common.locationOff'), action: openSettings })
       return
     }
 

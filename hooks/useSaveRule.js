@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import useServices from './useServices'
+import useSettingsAction from './useSettingsAction'
 import { scheduleAlerts } from '../jobs/alerts'
 import { saveRule } from '../stores/rules'
 import { showToast } from '../stores/toast'
@@ -12,12 +13,12 @@ import { showToast } from '../stores/toast'
 export default function useSaveRule() {
   const { t } = useTranslation()
   const services = useServices()
-  const { notifications, alarms, links } = services
+  const { notifications, alarms } = services
+  const openSettings = useSettingsAction()
 
   function toastFor(permission) {
     if (permission === 'granted') return { message: t('alerts.saved') }
-    const action = { label: t('common.openSettings'), onPress: links.openSettings }
-    return { message: t('alerts.banner.notificationsOff'), action }
+    return { message: t('alerts.banner.notificationsOff'), action: openSettings }
   }
 
   return async function save(rule, { withToast = false } = {}) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import NoPlace from '../components/places/NoPlace'
 import LockedFeature from '../components/premium/LockedFeature'
 import Screen from '../components/Screen'
 import PlaceShadows from '../components/shadows/PlaceShadows'
@@ -12,11 +13,11 @@ export default function ShadowMapScreen({ route }) {
   const place = useActivePlace()
   const { isLocked } = useGate('shadowMap')
 
-  if (!isLocked) return <PlaceShadows place={place} firstDate={route.params.date} />
+  if (place && !isLocked) return <PlaceShadows place={place} firstDate={route.params?.date} />
 
   return (
     <Screen title={t('map.shadowMap')} exit='back'>
-      <LockedFeature feature='shadowMap' />
+      {isLocked ? <LockedFeature feature='shadowMap' /> : <NoPlace />}
     </Screen>
   )
 }

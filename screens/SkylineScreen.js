@@ -1,12 +1,11 @@
 import { useMemo } from 'react'
-import { useTranslation } from 'react-i18next'
 
-import Segments from '../components/Segments'
 import AllRoundPanel from '../components/skyline/AllRoundPanel'
 import MeetingReadings from '../components/skyline/MeetingReadings'
 import MissingHorizon from '../components/skyline/MissingHorizon'
 import RangeNote from '../components/skyline/RangeNote'
 import SkylinePage from '../components/skyline/SkylinePage'
+import SideSegments from '../components/sun/SideSegments'
 import HillsNotice from '../components/today/HillsNotice'
 import useActivePlace from '../hooks/useActivePlace'
 import useSite from '../hooks/useSite'
@@ -14,7 +13,6 @@ import { skylineMeeting } from '../utils/skyline/meeting'
 
 /** Takes a `date`, and the `side` of it to show: 'am' or 'pm'. */
 export default function SkylineScreen({ navigation, route }) {
-  const { t } = useTranslation()
   const { date, side } = route.params
   const site = useSite(useActivePlace())
   const meeting = useMemo(() => skylineMeeting(site, date, side), [site, date, side])
@@ -26,15 +24,7 @@ export default function SkylineScreen({ navigation, route }) {
       meeting={meeting}
       onPickDate={(picked) => navigation.setParams({ date: picked })}
     >
-      <Segments
-        label={t('skyline.side')}
-        options={[
-          { value: 'am', label: t('sun.sunrise') },
-          { value: 'pm', label: t('sun.sunset') },
-        ]}
-        value={side}
-        onChange={(picked) => navigation.setParams({ side: picked })}
-      />
+      <SideSegments side={side} onChange={(picked) => navigation.setParams({ side: picked })} />
       <MeetingReadings site={site} meeting={meeting} />
       {site.horizon ? (
         <>

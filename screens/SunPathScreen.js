@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import NoPlace from '../components/places/NoPlace'
+import LockedFeature from '../components/premium/LockedFeature'
 import Screen from '../components/Screen'
 import NoAccess from '../components/sunPath/NoAccess'
 import Viewfinder from '../components/sunPath/Viewfinder'
+import useGate from '../hooks/useGate'
 import useIsForeground from '../hooks/useIsForeground'
 import useStandingPlace from '../hooks/useStandingPlace'
 import useSunPathAccess from '../hooks/useSunPathAccess'
@@ -15,8 +17,17 @@ export default function SunPathScreen({ navigation, route }) {
   const { t } = useTranslation()
   const place = useStandingPlace()
   const access = useSunPathAccess()
+  const { isLocked } = useGate('sunPath')
   const isFocused = useIsFocused()
   const isForeground = useIsForeground()
+
+  if (isLocked) {
+    return (
+      <Screen title={t('sunPath.title')} exit='back'>
+        <LockedFeature feature='sunPath' />
+      </Screen>
+    )
+  }
 
   // The camera and the sensors run only while someone is looking.
   if (!isFocused || !isForeground || access === 'checking')

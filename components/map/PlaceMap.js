@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import DayControls from './DayControls'
@@ -8,10 +8,11 @@ import MapStage from './MapStage'
 import SaveSpotButton from './SaveSpotButton'
 import useFinder from '../../hooks/useFinder'
 import useFormat from '../../hooks/useFormat'
+import usePlannedDate from '../../hooks/usePlannedDate'
 import useSite from '../../hooks/useSite'
-import useToday from '../../hooks/useToday'
 import { useClock } from '../../stores/clock'
 import { usePlaces } from '../../stores/places'
+import { pickDate } from '../../stores/plan'
 import { sameClockOn } from '../../utils/map/sliders'
 import { sunLines } from '../../utils/map/sunLines'
 import { placeName } from '../../utils/places/place'
@@ -24,20 +25,19 @@ const asLandmark = (spot) => ({
   lon: spot.lon,
 })
 
-/** The Map tab for one place. With no date picked, it follows the place's own. */
+/** The Map tab for one place. It shares its date with Today. */
 export default function PlaceMap({ place }) {
   const { t } = useTranslation()
   const format = useFormat()
   const site = useSite(place)
-  const today = useToday(place)
+  const { date: plannedDate, today } = usePlannedDate(place)
   const thisMinute = useClock(({ now }) => now - (now % MINUTE_MS))
   const savedSpots = usePlaces((places) => places.spots)
   const { found, hasBeenUsed, aimAt, close } = useFinder(site, today)
-  const [pickedDate, setPickedDate] = useState(null)
 
   // While the finder has an answer, the lines show its first date.
   const alignment = found?.alignments[0]
-  const date = alignment?.date ?? pickedDate ?? today
+  const date = alignment?.date ?? plannedDate
   const at = alignment?.at ?? sameClockOn(date, thisMinute, place.timezone)
   const lines = useMemo(() => sunLines(site, { date, at }, format), [site, date, at, format])
   const spots = useMemo(() => savedSpots.map(asLandmark), [savedSpots])
@@ -48,18 +48,12 @@ export default function PlaceMap({ place }) {
       scene={{ kind: 'sun', sunLines: lines, spots, landmark: found?.landmark ?? null }}
       handlers={{ tap: aimAt }}
       actions={<SaveSpotButton place={place} />}
-      notes={!hasBeenUsed && !pickedDate && <MapNote icon='hand-left' message={t('map.hint')} />}
+      notes={!hasBeenUsed && date === today && <MapNote icon='hand-left' message={t('map.hint')} />}
     >
       {found ? (
         <FinderPanel site={site} found={found} today={today} onClose={close} />
       ) : (
-        <DayControls
-          site={site}
-          date={date}
-          today={today}
-          at={at}
-          onPickDate={(picked) => setPickedDate(picked === today ? null : picked)}
-        />
+        <DayControls site={site} date={date} today={today} at={at} onPickDate={pickDate} />
       )}
     </MapStage>
   )

@@ -21,7 +21,7 @@ export default function PlaceShadows({ place, firstDate }) {
   const { t } = useTranslation()
   const { horizon } = useSite(place)
   const today = useToday(place)
-  const [date, setDate] = useState(firstDate)
+  const [date, setDate] = useState(firstDate ?? today)
   const time = useShadowTime(place, date)
   const { buildings, status, showView, retry } = useBuildings()
 

@@ -23,6 +23,8 @@ const LEVEL = 0.76
 const BOTTOM = 0.94
 // The night is drawn squeezed, so a sun lower than this would wrongly glow over the horizon.
 const LAST_GLOW = -0.2
+// A midnight sun stands on the chart's edge, and shines into the margin.
+const BLEED_PX = 16
 
 function yOf(value, height) {
   return height * (LEVEL - value * (value >= 0 ? LEVEL - TOP : BOTTOM - LEVEL))
@@ -51,10 +53,15 @@ export default function ArcDrawing({ arc, sun, height }) {
 
   return (
     <View onLayout={onLayout} style={{ height }}>
-      <Svg width={width} height={height}>
+      <Svg
+        width={width + 2 * BLEED_PX}
+        height={height}
+        viewBox={`${-BLEED_PX} 0 ${width + 2 * BLEED_PX} ${height}`}
+        style={{ position: 'absolute', left: -BLEED_PX }}
+      >
         <Defs>
           <ClipPath id={sky.id}>
-            <Rect width={width} height={level} />
+            <Rect x={-BLEED_PX} width={width + 2 * BLEED_PX} height={level} />
           </ClipPath>
           <LinearGradient id={ridgeFill.id}>
             <Stop offset={0} stopColor={colors.ridge} stopOpacity={0} />

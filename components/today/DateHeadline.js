@@ -5,18 +5,20 @@ import Headline from './Headline'
 import useFormat from '../../hooks/useFormat'
 import { solarDay } from '../../utils/sun/solarDay'
 import { polarEnd } from '../../utils/sun/sunNow'
-import { lightWindows } from '../../utils/sun/windows'
+import { wholeWindows } from '../../utils/sun/windows'
 import { spanText } from '../../utils/text/sunText'
 import { daysBetween } from '../../utils/time/dates'
 
-/** A date's sunset or, in polar day or night, how long until that ends. */
-export default function DateHeadline({ place, date }) {
+/** A date's sunrise or sunset or, in polar day or night, how long until that ends. */
+export default function DateHeadline({ place, date, side }) {
   const { t } = useTranslation()
   const format = useFormat()
   const { timezone } = place
   const day = solarDay(place, date)
 
-  if (day.polar) {
+  const isMorning = side === 'am' && day.sunrise
+
+  if (day.polar && !isMorning) {
     return (
       <Headline label={t(`sun.season.${day.polar}`)} detail={t(`today.untilPolarEnd.${day.polar}`)}>
         <BigFigure
@@ -26,10 +28,12 @@ export default function DateHeadline({ place, date }) {
     )
   }
 
-  const span = spanText(lightWindows(day).goldenPM ?? {}, { timezone, date }, format)
+  const { goldenAM, goldenPM } = wholeWindows(place, date)
+  const kind = isMorning ? 'sunrise' : 'sunset'
+  const span = spanText((isMorning ? goldenAM : goldenPM) ?? {}, { timezone, date }, format)
   return (
-    <Headline label={t('sun.sunset')} detail={t('today.goldenSpan', { span })}>
-      <BigFigure text={format.time(day.sunset, timezone, date)} />
+    <Headline label={t(`sun.${kind}`)} detail={t('today.goldenSpan', { span })}>
+      <BigFigure text={format.time(day[kind], timezone, date)} />
     </Headline>
   )
 }

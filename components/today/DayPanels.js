@@ -11,6 +11,8 @@ import HillsNotice from './HillsNotice'
 import NoVerdictPanel from './NoVerdictPanel'
 import PolarPanel from './PolarPanel'
 import VerdictPanel from './VerdictPanel'
+import { pickSide } from '../../stores/plan'
+import SideSegments from '../sun/SideSegments'
 
 /** The verdict on the next light, over the date's sunrise and sunset. */
 export default function DayPanels({ site, date, today }) {
@@ -19,10 +21,12 @@ export default function DayPanels({ site, date, today }) {
   const { place } = site
   const outing = useLeadOuting(place, date)
   const lead = sunEvent(site, outing.date, outing.side)
-  const [sunrise, sunset] = ['am', 'pm'].map((side) => sunEvent(site, date, side))
+  const sunrise = sunEvent(site, date, 'am')
+  const sunset = sunEvent(site, date, 'pm')
+  const hasEvents = Boolean(sunrise.at ?? sunset.at)
 
   function verdictTitle() {
-    if (date !== today) return t('sun.sunset')
+    if (date !== today) return t(`sun.${lead.kind}`)
     const when = outingText(lead, today, format)
     // The cards below show today's times, so another day's is given here.
     return lead.date === today ? when : `${when} · ${format.time(lead.at, place.timezone)}`
@@ -30,6 +34,7 @@ export default function DayPanels({ site, date, today }) {
 
   return (
     <>
+      {date !== today && hasEvents && <SideSegments side={lead.side} onChange={pickSide} />}
       {lead.at && (
         <FadeUp>
           {lead.sky ? (
@@ -39,7 +44,7 @@ export default function DayPanels({ site, date, today }) {
           )}
         </FadeUp>
       )}
-      {(sunrise.at || sunset.at) && (
+      {hasEvents && (
         <FadeUp order={1}>
           <View className='flex-row gap-2.5'>
             <EventCard site={site} event={sunrise} />

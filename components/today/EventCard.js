@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import BigFigure from './BigFigure'
 import useFormat from '../../hooks/useFormat'
+import useIsNarrow from '../../hooks/useIsNarrow'
 import { visibleEvent } from '../../utils/sun/visibleEvent'
 import { missingEventText, visibleText } from '../../utils/text/sunText'
 import Panel from '../Panel'
@@ -14,6 +16,7 @@ import { colors } from '../theme'
 export default function EventCard({ site, event }) {
   const { t } = useTranslation()
   const format = useFormat()
+  const isNarrow = useIsNarrow()
   const navigation = useNavigation()
   const { date, side, at } = event
   const { timezone } = site.place
@@ -25,16 +28,24 @@ export default function EventCard({ site, event }) {
       accessibilityHint={t('today.openSkyline')}
       onPress={() => navigation.navigate('Skyline', { date, side })}
     >
-      <View className='min-h-[22px] flex-row flex-wrap items-center justify-between gap-1'>
+      <View
+        className={
+          isNarrow
+            ? 'items-start gap-1'
+            : 'min-h-[22px] flex-row flex-wrap items-center justify-between gap-1'
+        }
+      >
         <Text variant='label' color={colors.muted}>
           {t(`sun.short.${event.kind}`)}
         </Text>
         {event.sky && <ScoreTag sky={event.sky} />}
       </View>
-      <View className='grow justify-end'>
-        <Text variant={at ? 'figure' : 'heading'}>
-          {at ? format.time(at, timezone, date) : missingEventText(event, format)}
-        </Text>
+      <View>
+        {at ? (
+          <BigFigure text={format.time(at, timezone, date)} variant='figure' unitVariant='strong' />
+        ) : (
+          <Text variant='heading'>{missingEventText(event, format)}</Text>
+        )}
         <View className='flex-row flex-wrap gap-x-2'>
           {visible && <Text variant='caption'>{visible}</Text>}
           {at && (

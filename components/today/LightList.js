@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import useFormat from '../../hooks/useFormat'
-import { solarDay } from '../../utils/sun/solarDay'
-import { lightWindows } from '../../utils/sun/windows'
+import { wholeWindows } from '../../utils/sun/windows'
 import { spanText } from '../../utils/text/sunText'
 import ListRow from '../ListRow'
 import RowGroup from '../RowGroup'
@@ -13,7 +12,7 @@ import { colors } from '../theme'
 export default function LightList({ place, date, onOpenBand }) {
   const { t } = useTranslation()
   const format = useFormat()
-  const windows = Object.values(lightWindows(solarDay(place, date))).filter(Boolean)
+  const windows = Object.values(wholeWindows(place, date)).filter(Boolean)
   if (windows.length === 0) return null
 
   return (

@@ -6,7 +6,6 @@ import useFormat from '../../hooks/useFormat'
 import { sunPosition } from '../../utils/sun/position'
 import { solarDay } from '../../utils/sun/solarDay'
 import { polarEndText } from '../../utils/text/sunText'
-import { DAY_MS } from '../../utils/time/units'
 import Icon from '../Icon'
 import Panel from '../Panel'
 import Text from '../Text'
@@ -19,7 +18,7 @@ export default function PolarPanel({ place, date }) {
   const navigation = useNavigation()
   const day = solarDay(place, date)
   const isNight = day.polar === 'night'
-  const nearestAt = isNight ? day.solarNoon : day.solarNoon + DAY_MS / 2
+  const nearestAt = isNight ? day.solarNoon : day.endsAt
 
   return (
     <Panel

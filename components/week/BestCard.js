@@ -32,7 +32,7 @@ export default function BestCard({ side, chance, today, isNamed }) {
 
   const { place, date, sky } = chance
   return (
-    <Panel className={CARD} onPress={() => openToday({ place, date })}>
+    <Panel className={CARD} onPress={() => openToday(chance)}>
       <GradientFill colors={SKIES[side]} />
       <Text variant='label' color={colors.soft}>
         {title}

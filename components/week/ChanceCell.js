@@ -4,8 +4,7 @@ import bestLook from './bestLook'
 import ChanceRing from './ChanceRing'
 import useFormat from '../../hooks/useFormat'
 import useIsNarrow from '../../hooks/useIsNarrow'
-import { missingEventText } from '../../utils/text/sunText'
-import { chanceLabel, chanceTime } from '../../utils/week/weekText'
+import { chanceLabel, chanceTime, withoutEventText } from '../../utils/week/weekText'
 import Skeleton from '../Skeleton'
 import skyLook from '../sky/skyLook'
 import Text from '../Text'
@@ -23,7 +22,7 @@ export default function ChanceCell({ chance, isBest, isLoading }) {
     return (
       <View className='min-h-14 flex-1 justify-center px-2'>
         <Text variant='caption' color={colors.muted}>
-          {missingEventText(chance, format)}
+          {withoutEventText(chance, format)}
         </Text>
       </View>
     )

@@ -35,7 +35,7 @@ export default function SpotWeekCard({ site, chances, best }) {
             className='flex-1 items-center gap-1 rounded-control border py-1.5'
             style={bestLook(chance.sky, chance === best)}
             aria-label={spoken(chance)}
-            onPress={() => openToday({ place: site.place, date: chance.date })}
+            onPress={() => openToday(chance)}
           >
             <Text variant='label' color={colors.muted} numberOfLines={1} adjustsFontSizeToFit>
               {format.date(chance.date, 'shortWeekday')}

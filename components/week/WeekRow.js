@@ -26,7 +26,9 @@ export default function WeekRow({ site, today }) {
         <Text variant='label' color={colors.muted}>
           {t('week.thisWeek')}
         </Text>
-        <Text>{isLocked ? t('week.findBest') : bestEveningText(bestDate, today, format)}</Text>
+        <Text>
+          {isLocked && bestDate ? t('week.findBest') : bestEveningText(bestDate, today, format)}
+        </Text>
       </View>
       {isLocked && <Tag icon='lock-closed' label={t('premium.title')} color={colors.action} />}
       {!isLocked && bestDate && <ScoreTag sky={sunEvent(site, bestDate, 'pm').sky} />}

@@ -23,7 +23,7 @@ function DayRow({ chances, best, isToday, isLoading }) {
     <Touchable
       className='flex-row items-center border-t border-line py-1'
       aria-label={[format.date(date), ...spoken].join('. ')}
-      onPress={() => openToday({ date: isToday ? undefined : date })}
+      onPress={() => openToday({ date, side: chances.findLast(isBest)?.side })}
     >
       <View className={DATE_COLUMN}>
         <Text variant='strong' numberOfLines={1} adjustsFontSizeToFit>

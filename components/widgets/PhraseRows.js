@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import useCountdown from '../../hooks/useCountdown'
 import useServices from '../../hooks/useServices'
 import { answerAt, countdownAt } from '../../utils/glance/read'
 import Icon from '../Icon'
@@ -17,10 +18,12 @@ function replyTo(question, glance, now) {
 export default function PhraseRows({ glance, now, system }) {
   const { t } = useTranslation()
   const { speech } = useServices()
+  const countdown = useCountdown()
   const [asked, setAsked] = useState(null)
   const phrases = t(`widgets.phrases.${system}`, { returnObjects: true })
 
-  function ask(question) {
+  async function ask(question) {
+    if (question === 'countdown' && !(await countdown.start(glance.place.id))) return
     setAsked(question)
     speech.say(replyTo(question, glance, now), glance.index.language)
   }

@@ -10,6 +10,7 @@ import FrameTimer from './FrameTimer'
 import GlanceRing from './GlanceRing'
 import Ticker from './Ticker'
 import WidgetTile from './WidgetTile'
+import { joined } from '../../utils/text/joined'
 
 const TIMELINE_PX = 8
 
@@ -33,7 +34,7 @@ function SunTracker({ name, frame, day, now }) {
             {frame.eventLine}
           </Text>
           <Text variant='caption' className='text-right'>
-            {score}
+            {joined([score, frame.asOf], ' · ')}
           </Text>
         </View>
       </View>
@@ -100,7 +101,7 @@ function LockScreen({ frame, day, now }) {
       <View className='flex-row items-center justify-between gap-8'>
         <View className='flex-1'>
           <Text variant='strong'>
-            {frame.shortTitle} {frame.target && <Ticker variant='strong' target={frame.target} />}
+            {frame.title} {frame.target && <Ticker variant='strong' target={frame.target} />}
           </Text>
           <Text variant='caption' color={colors.muted}>
             {frame.eventLine}

@@ -12,7 +12,7 @@ import { PRODUCT_IDS } from '../../utils/premium/products'
 const OUTCOMES = [
   { value: 'purchased', label: 'Paid' },
   { value: 'pending', label: 'Pending' },
-  { value: 'cancelled', label: 'Cancelled' },
+  { value: 'cancelled', label: 'Cancel' },
   { value: 'refused', label: 'Refused' },
 ]
 

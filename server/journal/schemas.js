@@ -4,6 +4,7 @@ import {
   MOST_NOTE_CHARACTERS,
   MOST_PHOTO_MEGABYTES,
 } from '@rimlight/utils/journal/entry.js'
+import { HIDDEN_CAUSES } from '@rimlight/utils/sky/verdict.js'
 
 import {
   emptyReply,
@@ -29,7 +30,7 @@ const only = (properties) => ({ ...object(properties), additionalProperties: fal
 
 const sky = only({
   score: { type: 'integer', minimum: 0, maximum: 100 },
-  hidden: nullable({ type: 'string', enum: ['lowCloud', 'fog', null] }),
+  hidden: nullable({ type: 'string', enum: [...HIDDEN_CAUSES, null] }),
 })
 
 const FIELDS = {

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native'
 
 import { fakeLinks } from '../fakes/phone'
 import { asSpot, LISBON, LONDON } from '../fixtures/places'
-import { openApp, passTime, tap } from '../support/app'
+import { leaveApp, openApp, passTime, resumeApp, tap } from '../support/app'
 
 const PLACES = { here: LONDON, spots: [asSpot(LISBON)] }
 const startBy = (url, options) =>
@@ -64,3 +64,18 @@ test.each(['today', 'paywall'])(
     expect(screen.getByText('Catch the good light')).toBeOnTheScreen()
   }
 )
+
+test('the day after an alert was tapped, Today is on the new day', async () => {
+  await startBy('rimlight://today?place=here&date=2027-03-20')
+  await leaveApp()
+  jest.setSystemTime(new Date('2027-03-21T09:00Z'))
+  await resumeApp()
+
+  expect(screen.getByText('Sunday 21 March')).toBeOnTheScreen()
+})
+
+test("a premium user's link to a feature's Paywall opens that feature", async () => {
+  await startBy('rimlight://paywall?feature=shadowMap', { isPremium: true })
+
+  expect(screen.getByRole('button', { name: /^Play/ })).toBeOnTheScreen()
+})

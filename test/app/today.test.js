@@ -128,6 +128,30 @@ describe('the date', () => {
     expect(screen.getByText('06:02')).toBeOnTheScreen()
   })
 
+  test('goes back to today with one tap', async () => {
+    await openApp({ here: LONDON })
+    await tap('Next day')
+    await tap('Go to today')
+
+    expect(screen.getByText('42 min')).toBeOnTheScreen()
+  })
+
+  test('can lead with its morning', async () => {
+    await openApp({ here: LONDON })
+    await tap('Next day')
+    await tap('Sunrise', 'radio')
+
+    expect(screen.getByText('Golden hour 05:41 – 06:46')).toBeOnTheScreen()
+  })
+
+  test('carries over to the Map', async () => {
+    await openApp({ here: LONDON })
+    await tap('Next day')
+    await tap('Map')
+
+    expect(screen.getByText('Sunday 21 March')).toBeOnTheScreen()
+  })
+
   test('can be picked from a calendar', async () => {
     await openApp({ here: LONDON })
     await tap('Saturday 20 March')

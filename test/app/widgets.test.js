@@ -93,3 +93,10 @@ test('the background task puts a new forecast into the glance with no screen', a
 
   expect(JSON.parse(services.glance.files.get('here.json')).frames[0].sky.score).toBe(80)
 })
+
+test('tapping the phrase for the countdown starts it', async () => {
+  const { countdown } = await openWidgets()
+  await tap(/Start the countdown/)
+
+  expect(await countdown.runningFor()).toBe('here')
+})

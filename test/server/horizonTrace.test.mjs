@@ -71,10 +71,15 @@ test('ground further than 20 km is left out', async () => {
   assert.equal(Math.max(...elevationsDeg), 0)
 })
 
-test('a summit knows its height, and looks down on the sea that the archive leaves out', async () => {
-  const { elevationM, elevationsDeg } = await horizonOver(mesaAt(LISBON), LISBON)
+test('a summit knows its height', async () => {
+  const { elevationM } = await horizonOver(mesaAt(LISBON), LISBON)
 
   assert.equal(elevationM, 500)
+})
+
+test('a summit looks down on the sea that the archive leaves out', async () => {
+  const { elevationsDeg } = await horizonOver(mesaAt(LISBON), LISBON)
+
   assert.deepEqual(new Set(elevationsDeg), new Set([-1.43]))
 })
 

@@ -50,7 +50,7 @@ test('the phone whose edit lost is sent the winner', async () => {
   assert.equal((await journal.pull(cursor)).entries[0].note, 'first')
 })
 
-test('a tombstone wins over a later edit, and keeps nothing of the entry', async () => {
+test('a tombstone wins over a later edit', async () => {
   await journal.save(ID, { updatedAt: 1 })
   await journal.remove(ID)
   await journal.save(ID, { updatedAt: 2 })

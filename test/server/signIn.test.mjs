@@ -121,7 +121,7 @@ test('one network cannot mail more than 60 addresses an hour', async () => {
   assert.deepEqual(statuses.slice(-2), [204, 429])
 })
 
-test("a mail server that is down gives 503s, and uses up none of an address's codes", async () => {
+test("a mail server that is down uses up none of an address's codes", async () => {
   const sendMail = () => Promise.reject(new Error('Connection refused'))
   const broken = await server.startCopy({ mailer: { sendMail } })
   const statuses = await statusesOf(5, () => askForCode(EMAIL, broken))

@@ -1,10 +1,9 @@
 import { momentOf, MOST_WATCHED_PLACES } from './protocol.js'
 import { placeIdOf } from './rule.js'
 import { roughPosition } from '../places/geometry.js'
-import { forecastKey, MOST_FORECAST_DAYS } from '../sky/forecast.js'
+import { forecastKey, MOST_FORECAST_DAYS, nearestHour } from '../sky/forecast.js'
 import { sunEvent } from '../sun/sunEvent.js'
 import { addDays, datesFrom } from '../time/dates.js'
-import { HOUR_MS } from '../time/units.js'
 import { dateAt } from '../time/zones.js'
 
 // Every sunrise and sunset is watched, not only those with an alert. A correction then vouches for
@@ -16,7 +15,7 @@ function momentsAt(site, now) {
     .filter(({ at }) => at)
 
   // Times to the second would give away the exact position.
-  return events.map(({ at, sky }) => momentOf(Math.round(at / HOUR_MS) * HOUR_MS, sky))
+  return events.map(({ at, sky }) => momentOf(nearestHour(at), sky))
 }
 
 /** The places with a rule that is on. Past the limit, those with a minimum score are kept first. */

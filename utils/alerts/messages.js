@@ -5,20 +5,18 @@ import { clockZone } from './ruleDay.js'
 import { occasionText, phaseText } from './ruleText.js'
 import { placeName } from '../places/place.js'
 import { isOld } from '../sky/forecast.js'
-import { solarDay } from '../sun/solarDay.js'
 import { visibleEvent } from '../sun/visibleEvent.js'
-import { lightWindows } from '../sun/windows.js'
+import { wholeWindows } from '../sun/windows.js'
+import { joined } from '../text/joined.js'
 import { answerText, scoreText } from '../text/skyText.js'
 import { spanText, visibleText } from '../text/sunText.js'
 import { zoneTag } from '../time/zones.js'
-
-const joined = (parts, separator) => parts.filter(Boolean).join(separator)
 
 function officialText({ rule, site: { place }, date, event }, format) {
   const { timezone } = place
   const time = isAtHorizon(rule)
     ? event.at && format.time(event.at, timezone, date)
-    : spanText(lightWindows(solarDay(place, date))[rule.phase], { timezone, date }, format)
+    : spanText(wholeWindows(place, date)[rule.phase], { timezone, date }, format)
   return time && `${phaseText(rule.phase, format)} ${time}`
 }
 

@@ -3,6 +3,7 @@
 import * as v from 'valibot'
 
 import { MOST_FORECAST_DAYS } from '../sky/forecast.js'
+import { HIDDEN_CAUSES } from '../sky/verdict.js'
 import { SECOND_MS } from '../time/units.js'
 
 // Each place may cost the backend a call to its weather source.
@@ -22,7 +23,7 @@ const position = { lat: within(90), lon: within(180) }
 const Moment = v.object({
   time: v.number(),
   score: reading,
-  hidden: v.nullable(v.picklist(['lowCloud', 'fog'])),
+  hidden: v.nullable(v.picklist(HIDDEN_CAUSES)),
 })
 
 const Watch = v.object({

@@ -2,11 +2,10 @@ import { BAND_COLORS } from '../palette.js'
 import { glanceSky } from './frame.js'
 import { toSeconds } from './rows.js'
 import { sunArc } from '../sun/arc.js'
-import { solarDay } from '../sun/solarDay.js'
 import { sunEvent } from '../sun/sunEvent.js'
 import { timeline } from '../sun/timeline.js'
 import { visibleEvent } from '../sun/visibleEvent.js'
-import { lightWindows } from '../sun/windows.js'
+import { wholeWindows } from '../sun/windows.js'
 import { missingEventText, spanText, visibleText } from '../text/sunText.js'
 
 // A point every half hour is smooth at a widget's size.
@@ -34,7 +33,7 @@ export function glanceDay(setting, date) {
   const { place, format } = setting
   const { from, until, bands } = timeline(place, date)
   const arc = sunArc(setting, date, ARC_STEPS)
-  const windows = Object.values(lightWindows(solarDay(place, date))).filter(Boolean)
+  const windows = Object.values(wholeWindows(place, date)).filter(Boolean)
 
   return {
     from: toSeconds(from),

@@ -5,6 +5,7 @@ import { isOld } from '../sky/forecast.js'
 import { skyGradient } from '../sky/gradient.js'
 import { sunEvent } from '../sun/sunEvent.js'
 import { nextOuting } from '../sun/sunNow.js'
+import { joined } from '../text/joined.js'
 import { answerText, outingText, spokenScoreText } from '../text/skyText.js'
 import { headline, missingEventText } from '../text/sunText.js'
 import { HOUR_MS } from '../time/units.js'
@@ -38,7 +39,7 @@ export function eventLine(event, { place, format, deviceZone }) {
 
   const time = format.time(event.at, place.timezone, event.date)
   const tag = zoneTag(event.at, place.timezone, deviceZone)
-  return [format.t(`sun.short.${event.kind}`), time, tag].filter(Boolean).join(' ')
+  return joined([format.t(`sun.short.${event.kind}`), time, tag], ' ')
 }
 
 function verdictOf({ at, sky }, format) {
@@ -82,5 +83,5 @@ export function frameAt(setting) {
     frame.verdict,
     frame.asOf,
   ]
-  return { ...frame, summary: [...new Set(words)].filter(Boolean).join('. ') }
+  return { ...frame, summary: joined([...new Set(words)], '. ') }
 }

@@ -4,7 +4,7 @@
 import { labelledSky, nearestEvent } from './entrySky.js'
 import { solarDay } from '../sun/solarDay.js'
 import { sunEvent } from '../sun/sunEvent.js'
-import { lightWindows } from '../sun/windows.js'
+import { wholeWindows } from '../sun/windows.js'
 import { missingEventText, spanText } from '../text/sunText.js'
 
 export const CARD_PIXELS = {
@@ -33,7 +33,7 @@ export function cardTimes({ site, event }, format) {
     return at && { label: format.t(`sun.short.${kind}`), value: format.time(at, timezone, date) }
   }
 
-  const windows = lightWindows(solarDay(site.place, date))
+  const windows = wholeWindows(site.place, date)
   const golden = event.side === 'am' ? windows.goldenAM : windows.goldenPM
   const goldenTime = golden && {
     label: format.t('sun.phase.golden'),

@@ -1,10 +1,10 @@
 import { byMonth, groupBy } from './groups.js'
 import { addMonths } from './months.js'
 import { positionKey, roughPosition } from '../places/geometry.js'
-import { scoreLabel } from '../sky/score.js'
+import { LABEL_FLOORS, scoreLabel } from '../sky/score.js'
 
 const MONTHS_A_YEAR = 12
-const LABELS = ['poor', 'fair', 'good', 'great']
+const LABELS = Object.keys(LABEL_FLOORS).reverse()
 // Scores this close share a dot, which keeps the chart readable however many entries there are.
 const SCORE_STEP = 5
 

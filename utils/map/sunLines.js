@@ -3,7 +3,6 @@ import { sunPosition, UPPER_EDGE_DEG } from '../sun/position.js'
 import { solarDay } from '../sun/solarDay.js'
 import { EVENT_OF_SIDE, sunEvent } from '../sun/sunEvent.js'
 import { visibleEvent } from '../sun/visibleEvent.js'
-import { DAY_MS } from '../time/units.js'
 
 const SIDES = ['am', 'pm']
 const ARC_LEGS = 48
@@ -18,11 +17,11 @@ export function sunAt(place, instant) {
 
 /** The sun's positions from sunrise to sunset, or all the way round under the midnight sun. */
 function sunArc(place, date) {
-  const { sunrise, solarNoon, sunset, polar } = solarDay(place, date)
+  const { startsAt, sunrise, sunset, endsAt, polar } = solarDay(place, date)
   if (polar === 'night') return []
 
-  const from = sunrise ?? solarNoon - DAY_MS / 2
-  const until = sunset ?? solarNoon + DAY_MS / 2
+  const from = sunrise ?? startsAt
+  const until = sunset ?? endsAt
   return Array.from({ length: ARC_LEGS + 1 }, (_, leg) =>
     sunPosition(place, mix(from, until, leg / ARC_LEGS))
   )

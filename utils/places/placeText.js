@@ -1,9 +1,8 @@
 import { coordinatesText } from './place.js'
+import { joined } from '../text/joined.js'
 
 // Closer than this, a distance would show as 0 or 0.1.
 const RIGHT_HERE_M = 150
-
-const joined = (parts, between) => parts.filter(Boolean).join(between)
 
 /** What tells a place from its namesakes: "Peak · Tyrol, Austria". */
 export function whereText(place, { t }) {

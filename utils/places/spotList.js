@@ -15,7 +15,7 @@ export function spotOrders(here) {
 }
 
 const byDistance = (a, b) => a.awayM - b.awayM
-const bySky = (a, b) => compareSkies(a.sunset.sky, b.sunset.sky) || byDistance(a, b)
+export const bySky = (a, b) => compareSkies(a.sunset.sky, b.sunset.sky) || byDistance(a, b)
 
 function byNameIn(language) {
   const collator = new Intl.Collator(language, { numeric: true })

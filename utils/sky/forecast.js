@@ -27,10 +27,14 @@ export function forecastFor(forecastsByKey, place) {
   return nearest ?? null
 }
 
+export function nearestHour(instant) {
+  return Math.round(instant / HOUR_MS) * HOUR_MS
+}
+
 /** The verdict for the forecast hour nearest an instant, or null if there is none. */
 export function skyAt(forecast, instant) {
-  const nearestHour = Math.round(instant / HOUR_MS) * HOUR_MS
-  const hour = forecast?.hours.find(({ time }) => time === nearestHour)
+  const wanted = nearestHour(instant)
+  const hour = forecast?.hours.find(({ time }) => time === wanted)
   return hour ? judgeSky(hour) : null
 }
 

@@ -8,7 +8,7 @@ const CLEAR_AIR_M = 20000
 // Binary fractions can leave an exact half a hair short, which would round it down.
 const ROUNDING_SLACK = 1e-9
 
-const LABEL_FLOORS = { great: 75, good: 55, fair: 30, poor: 0 }
+export const LABEL_FLOORS = { great: 75, good: 55, fair: 30, poor: 0 }
 
 /** The score's terms as `{ name, weight, value }`, less those whose reading is missing. */
 export function scoreTerms({ lowCloud, midCloud, highCloud, visibilityM, humidity }) {

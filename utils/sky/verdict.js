@@ -10,6 +10,8 @@ const THIN_CANVAS_PERCENT = 15
 const THICK_CANVAS_PERCENT = 70
 const LITTLE_LOW_CLOUD_PERCENT = 20
 
+export const HIDDEN_CAUSES = ['lowCloud', 'fog']
+
 function hiddenBy({ lowCloud, visibilityM, humidity }) {
   const isFoggy = Number.isFinite(visibilityM)
     ? visibilityM < FOG_VISIBILITY_M

@@ -1,7 +1,6 @@
 import { solarDay } from '../sun/solarDay.js'
 import { sunEvent } from '../sun/sunEvent.js'
 import { visibleEvent } from '../sun/visibleEvent.js'
-import { DAY_MS } from '../time/units.js'
 
 /**
  * The moment that shows best how a date's sunrise ('am') or sunset ('pm') meets the skyline, as
@@ -13,8 +12,8 @@ import { DAY_MS } from '../time/units.js'
 export function skylineMeeting(site, date, side) {
   const official = sunEvent(site, date, side)
   const visible = visibleEvent(site, date, side)
-  const { solarNoon } = solarDay(site.place, date)
-  const solarMidnight = solarNoon + (side === 'am' ? -DAY_MS : DAY_MS) / 2
+  const { startsAt, solarNoon, endsAt } = solarDay(site.place, date)
+  const solarMidnight = side === 'am' ? startsAt : endsAt
   const meeting = (state, at) => ({ state, at, official })
 
   if (visible.state === 'open') return meeting('open', official.at)

@@ -7,6 +7,7 @@ import { addTime, getTimes } from 'suncalc'
 import { sunPosition } from './position.js'
 import { remember } from '../remember.js'
 import { addDays } from '../time/dates.js'
+import { DAY_MS } from '../time/units.js'
 import { instantAt } from '../time/zones.js'
 
 addTime(-4, 'goldenStartAM', 'goldenEndPM')
@@ -25,15 +26,18 @@ function computeDay(place, date) {
   const noon = instantAt({ date, hour: 12 }, place.timezone)
   const times = getTimes(new Date(noon), place.lat, place.lon)
   const sunrise = instantOf(times.sunrise)
+  const solarNoon = instantOf(times.solarNoon)
   const sunset = instantOf(times.sunset)
 
   return {
     date,
+    startsAt: solarNoon - DAY_MS / 2,
+    endsAt: solarNoon + DAY_MS / 2,
     blueStartAM: instantOf(times.dawn),
     goldenStartAM: instantOf(times.goldenStartAM),
     sunrise,
     goldenEndAM: instantOf(times.goldenHourEnd),
-    solarNoon: instantOf(times.solarNoon),
+    solarNoon,
     goldenStartPM: instantOf(times.goldenHour),
     sunset,
     goldenEndPM: instantOf(times.goldenEndPM),

@@ -3,7 +3,7 @@ import { dayKey, daysAround, solarDay } from './solarDay.js'
 import { bandAt, timeline } from './timeline.js'
 import { remember } from '../remember.js'
 import { addDays, datesFrom } from '../time/dates.js'
-import { HOUR_MS, roundToMinute } from '../time/units.js'
+import { roundToMinute } from '../time/units.js'
 import { dateAt } from '../time/zones.js'
 
 const DAYS_IN_YEAR = 366
@@ -20,11 +20,16 @@ export function sunNow(place, now) {
   return { date, band: bandAt(timeline(place, date), now), next: next ? { ...next, until } : null }
 }
 
-function outingsOf({ date, sunrise, sunset, goldenEndAM, blueEndPM, solarNoon }) {
-  const solarMidnight = solarNoon + 12 * HOUR_MS
+/** When a solar day's evening is over. */
+export function lastLight(day) {
+  return roundToMinute(day.blueEndPM ?? day.endsAt)
+}
+
+function outingsOf(day) {
+  const { date, sunrise, sunset, goldenEndAM, solarNoon } = day
   return [
     sunrise && { date, side: 'am', until: roundToMinute(goldenEndAM ?? solarNoon) },
-    sunset && { date, side: 'pm', until: roundToMinute(blueEndPM ?? solarMidnight) },
+    sunset && { date, side: 'pm', until: lastLight(day) },
   ].filter(Boolean)
 }
 

@@ -61,19 +61,17 @@ function firstSight({ from, direction, clearanceAt, approachDegPerMs }) {
   return null
 }
 
-function searchDay(place, { solarNoon }, horizon) {
-  const dayStart = solarNoon - DAY_MS / 2
-  const dayEnd = solarNoon + DAY_MS / 2
+function searchDay(place, { startsAt, endsAt }, horizon) {
   const search = {
     clearanceAt: (instant) => sunClearance(place, horizon, instant),
     approachDegPerMs: fastestApproachDegPerMs(horizon),
   }
-  const first = firstSight({ ...search, from: dayStart, direction: 1 })
-  const last = firstSight({ ...search, from: dayEnd, direction: -1 })
+  const first = firstSight({ ...search, from: startsAt, direction: 1 })
+  const last = firstSight({ ...search, from: endsAt, direction: -1 })
 
   return {
-    visibleSunrise: first === dayStart ? null : first,
-    visibleSunset: last === dayEnd ? null : last,
+    visibleSunrise: first === startsAt ? null : first,
+    visibleSunset: last === endsAt ? null : last,
     isEverSeen: first !== null,
   }
 }

@@ -1,3 +1,5 @@
+import { daysAround } from './solarDay.js'
+
 /**
  * A solar day's four spells of good light, each `{ phase, side, start, end }`, or null if it does
  * not happen.
@@ -19,5 +21,20 @@ export function lightWindows(day) {
     goldenAM: morning('golden', day.goldenStartAM, day.goldenEndAM),
     goldenPM: evening('golden', day.goldenStartPM, day.goldenEndPM),
     bluePM: evening('blue', day.goldenEndPM, day.blueEndPM),
+  }
+}
+
+/** The same spells for showing: one that lasts through the night has its far end filled in. */
+export function wholeWindows(place, date) {
+  const [before, own, after] = daysAround(place, date).map(lightWindows)
+  const begun = (morning, evening) =>
+    morning && { ...morning, start: morning.start ?? evening?.start }
+  const ended = (evening, morning) => evening && { ...evening, end: evening.end ?? morning?.end }
+
+  return {
+    blueAM: begun(own.blueAM, before.bluePM),
+    goldenAM: begun(own.goldenAM, before.goldenPM),
+    goldenPM: ended(own.goldenPM, after.goldenAM),
+    bluePM: ended(own.bluePM, after.blueAM),
   }
 }

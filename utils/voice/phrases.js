@@ -1,6 +1,7 @@
 // The pieces that spoken answers are made of.
 
 import { placeName } from '../places/place.js'
+import { joined } from '../text/joined.js'
 import { daysBetween } from '../time/dates.js'
 import { roundToMinute } from '../time/units.js'
 import { dateAt, wallClock } from '../time/zones.js'
@@ -8,7 +9,8 @@ import { dateAt, wallClock } from '../time/zones.js'
 // Said of a time before this hour, "tomorrow" would sound a whole day off.
 const NIGHT_ENDS_HOUR = 3
 
-export const sentences = (...parts) => parts.filter(Boolean).join(' ').replaceAll('..', '.')
+// A sentence that ends in Spanish "p.m." would get a second full stop.
+export const sentences = (...parts) => joined(parts, ' ').replaceAll('..', '.')
 
 /** A place's name, without the braces that a reader of the glance would take for a slot. */
 export function spokenName(place) {

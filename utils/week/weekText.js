@@ -1,6 +1,8 @@
+import { solarDay } from '../sun/solarDay.js'
+import { lightWindows } from '../sun/windows.js'
 import { capitalise } from '../text/format.js'
 import { spokenScoreText } from '../text/skyText.js'
-import { missingEventText } from '../text/sunText.js'
+import { missingEventText, spanText } from '../text/sunText.js'
 
 /** "Today", "Tomorrow" or "Tuesday". */
 export function dayName(date, today, format) {
@@ -19,10 +21,22 @@ export function chanceLabel({ sky, isOver }, isBest, { t }) {
   return isBest ? t('week.bestMark') : t(`sky.label.${sky.label}`)
 }
 
+/** For a morning or evening with no sunrise or sunset: its golden hour if it has one, or why not. */
+export function withoutEventText(chance, format) {
+  const { place, date, side } = chance
+  const { goldenAM, goldenPM } = lightWindows(solarDay(place, date))
+  const golden = side === 'am' ? goldenAM : goldenPM
+  if (!golden) return missingEventText(chance, format)
+
+  return format.t('today.goldenSpan', {
+    span: spanText(golden, { timezone: place.timezone, date }, format),
+  })
+}
+
 /** "Sunset 19:01, Sky score 88, Great, Best evening", for a screen reader. */
 export function spokenChance(chance, isBest, format) {
   const { t } = format
-  if (!chance.at) return missingEventText(chance, format)
+  if (!chance.at) return withoutEventText(chance, format)
 
   return [
     `${t(`sun.${chance.kind}`)} ${chanceTime(chance, format)}`,

@@ -162,7 +162,24 @@ describe('which Spot is best', () => {
     ).toMatch(/is Ridge/)
   })
 
-  test('moves on to tomorrow after sunset', async () => {
+  test('names the nearer of two with the same sky, as Spots does', async () => {
+    const further = asSpot({ ...INNSBRUCK, name: 'Lake', lat: 47.4 })
+
+    expect(
+      await bestOf([
+        [further, GREAT_80],
+        [nearby('Ridge'), GREAT_80],
+      ])
+    ).toMatch(/is Ridge/)
+  })
+
+  test('stays with tonight through dusk', async () => {
+    expect(await bestOf([[nearby('Ridge'), GREAT_80]], '2027-09-23T19:20+02:00')).toMatch(
+      /^Tonight/
+    )
+  })
+
+  test('moves on to tomorrow after the last light', async () => {
     expect(await bestOf([[nearby('Ridge'), GREAT_80]], '2027-09-23T21:00+02:00')).toMatch(
       /^Tomorrow evening/
     )

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs'
 
 import { solarDay } from '../../../utils/sun/solarDay'
-import { lightWindows } from '../../../utils/sun/windows'
+import { lightWindows, wholeWindows } from '../../../utils/sun/windows'
 import { ENGLISH, plain } from '../../fixtures/formats'
 import { APIA, KATHMANDU, KIRITIMATI, REYKJAVIK, TROMSO } from '../../fixtures/places'
 
@@ -73,4 +73,10 @@ test('where the sun stays under 6°, the two golden hours meet at solar noon', (
     goldenAM: { end: day.solarNoon },
     goldenPM: { start: day.solarNoon },
   })
+})
+
+test('a golden hour that lasts through the night is shown with its end', () => {
+  const { goldenPM } = wholeWindows(TROMSO, '2027-06-21')
+
+  expect(goldenPM.end).toBe(solarDay(TROMSO, '2027-06-22').goldenEndAM)
 })
