@@ -1,12 +1,13 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { BackHandler, Platform, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import RoundButton from './RoundButton'
 import Text from './Text'
 import { spacing } from './theme'
+import useAndroidBack from '../hooks/useAndroidBack'
 
 function Backdrop(props) {
   return (
@@ -39,15 +40,7 @@ export default function Sheet({ title, onClose, children, ...props }) {
     modal.current.present()
   }, [])
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined
-
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose()
-      return true
-    })
-    return () => subscription.remove()
-  }, [onClose])
+  useAndroidBack(onClose)
 
   return (
     <BottomSheetModal

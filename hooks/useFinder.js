@@ -1,7 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native'
-import { useCallback, useMemo, useState } from 'react'
-import { BackHandler, Platform } from 'react-native'
+import { useIsFocused } from '@react-navigation/native'
+import { useMemo, useState } from 'react'
 
+import useAndroidBack from './useAndroidBack'
 import { bearingTo } from '../utils/map/bearings'
 import { distanceM } from '../utils/places/geometry'
 import { findAlignments } from '../utils/sun/alignment'
@@ -31,21 +31,13 @@ export default function useFinder(site, today) {
     return { landmark: aim.landmark, bearing, alignments: findAlignments(site, bearing, today) }
   }, [aim, site, today])
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!aim || Platform.OS !== 'android') return undefined
-
-      return BackHandler.addEventListener('hardwareBackPress', () => {
-        setAim(null)
-        return true
-      }).remove
-    }, [aim])
-  )
+  const close = () => setAim(null)
+  useAndroidBack(useIsFocused() && aim ? close : null)
 
   function aimAt(landmark) {
     setAim({ landmark, pickedFrom: site.place })
     setHasBeenUsed(true)
   }
 
-  return { found, hasBeenUsed, aimAt, close: () => setAim(null) }
+  return { found, hasBeenUsed, aimAt, close }
 }

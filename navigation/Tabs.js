@@ -30,7 +30,7 @@ export default function Tabs() {
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
         // "Aujourd’hui" needs the tab's own padding on a narrow phone.
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 14, marginTop: 3, minWidth: 68 },
+        tabBarLabelStyle: { fontSize: 11, lineHeight: 14, marginTop: 3, minWidth: 64 },
         tabBarStyle: { height: TAB_BAR_PX + insets.bottom, paddingTop: 2 },
       }}
     >

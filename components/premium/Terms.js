@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import useServices from '../../hooks/useServices'
 import Button from '../Button'
@@ -19,18 +20,20 @@ export default function Terms() {
       <Text variant='caption' color={colors.muted} className='px-1'>
         {t('premium.renewal')}
       </Text>
-      <Button
-        kind='quiet'
-        role='link'
-        label={t('premium.terms')}
-        onPress={() => links.openUrl(TERMS_URL)}
-      />
-      <Button
-        kind='quiet'
-        role='link'
-        label={t('settings.privacy.title')}
-        onPress={() => navigation.navigate('About')}
-      />
+      <View className='flex-row flex-wrap justify-center'>
+        <Button
+          kind='quiet'
+          role='link'
+          label={t('premium.terms')}
+          onPress={() => links.openUrl(TERMS_URL)}
+        />
+        <Button
+          kind='quiet'
+          role='link'
+          label={t('settings.privacy.title')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </View>
     </>
   )
 }

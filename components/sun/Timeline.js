@@ -11,6 +11,8 @@ export default function Timeline({ day, at, height = 14 }) {
         {day.bands.map(({ phase, from, until }) => (
           <View key={from} style={{ flex: until - from, backgroundColor: colors.band[phase] }} />
         ))}
+        {/* The night band would otherwise vanish against a night sky. */}
+        <View className='absolute inset-0 rounded-full border border-frost' />
       </View>
       {Boolean(at) && (
         <View

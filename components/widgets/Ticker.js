@@ -1,9 +1,16 @@
-import { Duration } from 'luxon'
 import { useEffect, useState } from 'react'
 
 import useIsForeground from '../../hooks/useIsForeground'
-import { HOUR_MS, SECOND_MS } from '../../utils/time/units'
+import { twoDigits } from '../../utils/text/format'
+import { SECOND_MS } from '../../utils/time/units'
 import Text from '../Text'
+
+function timerText(totalSeconds) {
+  const hours = Math.floor(totalSeconds / 3600)
+  const minutes = Math.floor(totalSeconds / 60) % 60
+  const seconds = twoDigits(totalSeconds % 60)
+  return hours > 0 ? `${hours}:${twoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`
+}
 
 /** Counts down to a time in epoch seconds, as the system's own timer does in a widget. */
 export default function Ticker({ target, ...props }) {
@@ -16,12 +23,9 @@ export default function Ticker({ target, ...props }) {
     return () => clearInterval(timer)
   }, [isForeground])
 
-  const leftMs = Math.max(target * SECOND_MS - now, 0)
   return (
     <Text isTabular numberOfLines={1} adjustsFontSizeToFit {...props}>
-      {Duration.fromMillis(leftMs, { locale: 'en-US' }).toFormat(
-        leftMs < HOUR_MS ? 'm:ss' : 'h:mm:ss'
-      )}
+      {timerText(Math.max(target - Math.floor(now / SECOND_MS), 0))}
     </Text>
   )
 }

@@ -7,12 +7,14 @@ export default {
     week: {
       name: 'Semana',
       promise: 'Elige el mejor día para salir',
-      detail: 'Siete mañanas y siete tardes con su nota, para un sitio o para todos tus Lugares.',
+      detail:
+        'Siete mañanas y siete tardes con su puntuación, para un sitio o para todos tus Lugares.',
     },
     widgets: {
       name: 'Widgets',
       promise: 'La luz de un vistazo',
-      detail: 'La cuenta atrás y la nota en la pantalla de inicio, la de bloqueo y los controles.',
+      detail:
+        'La cuenta atrás y la puntuación en la pantalla de inicio, la de bloqueo y los controles.',
     },
     shadowMap: {
       name: 'Mapa de sombras',
@@ -30,9 +32,9 @@ export default {
       detail: 'Guarda hasta {{most}} Lugares. Los {{free}} primeros son gratis.',
     },
     minScore: {
-      name: 'Nota mínima',
+      name: 'Puntuación mínima',
       promise: 'Avisos solo para los buenos cielos',
-      detail: 'El aviso no suena si el cielo no llega a la nota que elijas.',
+      detail: 'El aviso no suena si el cielo no llega a la puntuación que elijas.',
     },
     insights: {
       name: 'Estadísticas',

@@ -28,7 +28,7 @@ export default {
     title: 'Acerca de',
     version: 'Versión {{version}}',
     summary:
-      'Las horas del sol se calculan en tu teléfono, sin cobertura. La nota del cielo sale de la previsión de nubes, visibilidad y humedad.',
+      'Las horas del sol se calculan en tu teléfono, sin cobertura. La puntuación del cielo sale de la previsión de nubes, visibilidad y humedad.',
     data: 'Fuentes de los datos',
     creditsFailed: 'Las fuentes del tiempo, los lugares y el relieve necesitan conexión.',
     subject: {

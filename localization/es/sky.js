@@ -6,7 +6,7 @@ export default {
     great: 'Genial',
   },
   notYet: 'Aún no disponible',
-  spoken: 'Nota del cielo {{score}}, {{label}}',
+  spoken: 'Puntuación del cielo {{score}}, {{label}}',
   answer: {
     yes: 'Vale la pena salir',
     no: 'No compensa salir',

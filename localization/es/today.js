@@ -2,7 +2,7 @@ export default {
   chart: 'El sol a lo largo del día',
   goldenSpan: 'Hora dorada {{span}}',
   loadingSky: 'Cargando la previsión',
-  noScoreKept: 'Sin nota guardada',
+  noScoreKept: 'Sin puntuación guardada',
   noVerdict: {
     past: 'Las previsiones de días pasados no se guardan.',
     future: 'La previsión aún no llega a este día. Abarca unas dos semanas.',

@@ -56,6 +56,6 @@ export default {
   bestSpot: {
     best: '{{outing}}, tu mejor Lugar es {{place}}, con {{score}} sobre 100 y puesta a {{time}}.',
     noSpots: 'Aún no tienes Lugares. Abre Rimlight para guardar uno.',
-    unknown: 'Ninguno de tus Lugares tiene nota para la próxima puesta de sol.',
+    unknown: 'Ninguno de tus Lugares tiene puntuación para la próxima puesta de sol.',
   },
 }

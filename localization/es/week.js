@@ -10,7 +10,7 @@ export default {
   compare: 'Comparar',
   sides: { am: 'Amaneceres', pm: 'Atardeceres' },
   best: { am: 'Mejor amanecer', pm: 'Mejor atardecer' },
-  noBest: 'Sin nota',
+  noBest: 'Sin puntuación',
   bestMark: 'El mejor',
   over: 'Ya pasó',
   today: 'Hoy',

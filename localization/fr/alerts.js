@@ -28,7 +28,7 @@ export default {
     weekends: 'Le week-end',
   },
   hereAt: 'Ici ({{place}})',
-  scoreFrom: 'Note {{score}}+',
+  scoreFrom: 'Score {{score}}+',
   nextAlert: 'Prochaine alerte',
   nextAlarm: 'Prochaine alarme',
   skippedDay: '{{day}}\u00a0: {{reason}}',
@@ -91,8 +91,8 @@ export default {
     sky: 'Ciel',
     skyLocked: 'Ciel · Premium',
     onlyGoodSky: 'Seulement par beau ciel',
-    onlyGoodSkyDetail: 'Écarte les notes faibles, les nuages bas et le brouillard',
-    minScore: 'Note minimale',
+    onlyGoodSkyDetail: 'Écarte les scores faibles, les nuages bas et le brouillard',
+    minScore: 'Score minimum',
     routine: 'Réveil',
     ring: 'Sonner comme un réveil',
     ringDetail: 'En plein écran, jusqu’à ce que vous la reportiez ou l’arrêtiez',
@@ -102,7 +102,7 @@ export default {
     useLatestDetail: 'Sonne alors si le soleil vient plus tard, ou pas du tout',
     latest: 'Au plus tard à',
     silentBelowScore:
-      'Avec une note minimale, elle ne sonne pas les jours écartés, même à cette heure.',
+      'Avec un score minimum, elle ne sonne pas les jours écartés, même à cette heure.',
     delete: 'Supprimer l’alerte',
   },
   preview: {

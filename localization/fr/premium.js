@@ -13,7 +13,7 @@ export default {
       name: 'Widgets',
       promise: 'La lumière en un coup d’œil',
       detail:
-        'Le compte à rebours et la note sur l’écran d’accueil, l’écran verrouillé et dans les commandes.',
+        'Le compte à rebours et le score sur l’écran d’accueil, l’écran verrouillé et dans les commandes.',
     },
     shadowMap: {
       name: 'Carte des ombres',
@@ -31,9 +31,9 @@ export default {
       detail: 'Enregistrez jusqu’à {{most}} Spots. Les {{free}} premiers sont gratuits.',
     },
     minScore: {
-      name: 'Note minimale',
+      name: 'Score minimum',
       promise: 'Une alerte pour les beaux ciels seulement',
-      detail: 'L’alerte reste muette tant que le ciel n’atteint pas la note choisie.',
+      detail: 'L’alerte reste muette tant que le ciel n’atteint pas le score choisi.',
     },
     insights: {
       name: 'Statistiques',

@@ -28,7 +28,7 @@ export default {
     title: 'À propos',
     version: 'Version {{version}}',
     summary:
-      'Les heures du soleil sont calculées sur votre téléphone, sans réseau. La note du ciel vient des prévisions de nuages, de visibilité et d’humidité.',
+      'Les heures du soleil sont calculées sur votre téléphone, sans réseau. Le score du ciel vient des prévisions de nuages, de visibilité et d’humidité.',
     data: 'Sources des données',
     creditsFailed: 'Les sources de la météo, des lieux et du relief nécessitent une connexion.',
     subject: {

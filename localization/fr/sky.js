@@ -6,7 +6,7 @@ export default {
     great: 'Superbe',
   },
   notYet: 'Pas encore disponible',
-  spoken: 'Note du ciel {{score}}, {{label}}',
+  spoken: 'Score du ciel {{score}}, {{label}}',
   answer: {
     yes: 'Ça vaut la sortie',
     no: 'Inutile de se déplacer',

@@ -2,7 +2,7 @@ export default {
   chart: 'Le soleil au fil de la journée',
   goldenSpan: 'Heure dorée {{span}}',
   loadingSky: 'Chargement de la prévision',
-  noScoreKept: 'Aucune note conservée',
+  noScoreKept: 'Aucun score conservé',
   noVerdict: {
     past: 'Les prévisions des jours passés ne sont pas conservées.',
     future: 'La prévision ne couvre pas encore ce jour. Elle porte sur environ deux semaines.',

@@ -56,6 +56,6 @@ export default {
   bestSpot: {
     best: '{{outing}}, votre meilleur Spot est {{place}}, avec {{score}} sur 100 et un coucher à {{time}}.',
     noSpots: 'Vous n’avez pas encore de Spot. Ouvrez Rimlight pour en enregistrer un.',
-    unknown: 'Aucun de vos Spots n’a de note pour le prochain coucher du soleil.',
+    unknown: 'Aucun de vos Spots n’a de score pour le prochain coucher du soleil.',
   },
 }

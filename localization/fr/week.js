@@ -10,7 +10,7 @@ export default {
   compare: 'Comparer',
   sides: { am: 'Matins', pm: 'Soirs' },
   best: { am: 'Meilleur matin', pm: 'Meilleur soir' },
-  noBest: 'Aucune note',
+  noBest: 'Aucun score',
   bestMark: 'Meilleur',
   over: 'Passé',
   today: 'Auj.',

@@ -48,11 +48,14 @@ export function nextOuting(place, now, sides = ['am', 'pm']) {
   return outings.find(({ side, until }) => sides.includes(side) && until > now) ?? null
 }
 
-/** The `event` that will end a solar day's polar night or day, and its `date`. */
+/** The `event` that will end a solar day's polar night or day, and its calendar `date`. */
 export function polarEnd(place, { date, polar }) {
   let day = solarDay(place, addDays(date, 1))
   while (!day.sunrise && !day.sunset) day = solarDay(place, addDays(day.date, 1))
-  return { event: polar === 'night' ? 'sunrise' : 'sunset', date: day.date }
+  return {
+    event: polar === 'night' ? 'sunrise' : 'sunset',
+    date: dateAt(day.sunrise ?? day.sunset, place.timezone),
+  }
 }
 
 /** The date whose 'sunrise' or 'sunset' comes next. Only at a pole can a year pass without one. */

@@ -11,6 +11,8 @@ const METRES_PER_FOOT = 0.3048
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw']
 const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' }
 
+export const twoDigits = (value) => String(value).padStart(2, '0')
+
 /** Rounds up, so that a countdown agrees with the two clock times on either side of it. */
 export function hoursAndMinutes(durationMs) {
   const minutes = Math.max(Math.ceil(durationMs / MINUTE_MS), 0)
@@ -19,8 +21,6 @@ export function hoursAndMinutes(durationMs) {
 
 /** Writes times, dates and measures the user's way. `t` translates into their language. */
 export function createFormat({ t, language, clock24, units }) {
-  const twoDigits = (value) => String(value).padStart(2, '0')
-
   function clock({ hour, minute }) {
     if (clock24) return `${twoDigits(hour)}:${twoDigits(minute)}`
     return `${hour % 12 || 12}:${twoDigits(minute)}\u00a0${t(hour < 12 ? 'format.am' : 'format.pm')}`

@@ -3,7 +3,6 @@
 import { solarDay } from '../sun/solarDay.js'
 import { polarEnd, sunNow } from '../sun/sunNow.js'
 import { isGoodLight } from '../sun/timeline.js'
-import { dateAt } from '../time/zones.js'
 
 /** "18:31 – 19:30", or whichever end there is. */
 export function spanText({ start, end }, { timezone, date }, format) {
@@ -21,10 +20,7 @@ export function missingEventText({ polar }, { t }) {
 /** "Next sunrise 16 February", for a solar day in polar night or day. */
 export function polarEndText(place, day, format) {
   const { event, date } = polarEnd(place, day)
-  const at = solarDay(place, date)[event]
-  // Said alone, the date must be the calendar's: a summer's first sunset often comes after midnight.
-  const shownDate = at ? dateAt(at, place.timezone) : date
-  return format.t(`sun.next.${event}`, { date: format.date(shownDate, 'dayMonth') })
+  return format.t(`sun.next.${event}`, { date: format.date(date, 'dayMonth') })
 }
 
 /** What the skyline does to an event, in a few words. Null when there is nothing to say. */

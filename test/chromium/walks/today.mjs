@@ -1,4 +1,4 @@
-import { INNSBRUCK, LISBON, LONGYEARBYEN, TOKYO, TROMSO } from '../../fixtures/places.js'
+import { INNSBRUCK, LISBON, LONGYEARBYEN, REYKJAVIK, TOKYO, TROMSO } from '../../fixtures/places.js'
 
 export default [
   {
@@ -48,6 +48,27 @@ export default [
       await tap(t('common.changePlace', { place: 'Lisbon' }))
       await see(t('common.choosePlace'))
       await shot('places')
+    },
+  },
+  {
+    name: 'shows sun times while the forecast loads, and when it cannot',
+    here: REYKJAVIK,
+    at: '2027-06-21T20:00:00Z',
+    saved: { 'rimlight.settings': { version: 1, state: { isOnboarded: true, clock24: false } } },
+    async walk({ page, api, t, see, shot }) {
+      await see(t('sky.input.humidity'))
+      let fail
+      const failure = new Promise((resolve) => (fail = resolve))
+      await page.route(`${api.url}/forecast*`, (route) => failure.then(() => route.abort()))
+      await page.evaluate(() => localStorage.removeItem('rimlight.forecasts'))
+      await page.reload()
+      await see('12:04')
+      await shot('loading')
+
+      fail()
+      await see(t('today.noVerdict.offline'))
+      await page.getByText(t('week.thisWeek')).scrollIntoViewIfNeeded()
+      await shot('no-forecast')
     },
   },
   {
