@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet'
-import { useEffect, useRef } from 'react'
+import { useLayoutEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -30,14 +30,26 @@ function Handle() {
   return <View className='my-2.5 h-1 w-8 self-center rounded-full bg-selected' />
 }
 
-/** Slides up when it is rendered. `onClose` should stop rendering it. */
-export default function Sheet({ title, onClose, children, ...props }) {
+/**
+ * Slides up when it is rendered. `onClose` should stop rendering it. `onDismiss` is called instead
+ * when the user has dragged it away or tapped behind it.
+ */
+export default function Sheet({ title, onClose, onDismiss = onClose, children, ...props }) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const modal = useRef(null)
+  const isRendered = useRef(false)
 
-  useEffect(() => {
-    modal.current.present()
+  useLayoutEffect(() => {
+    const sheet = modal.current
+    isRendered.current = true
+    sheet.present()
+
+    return () => {
+      isRendered.current = false
+      // Without this, a sheet that is closed before it has slid up stays on the screen for good.
+      sheet.dismiss()
+    }
   }, [])
 
   useAndroidBack(onClose)
@@ -45,7 +57,7 @@ export default function Sheet({ title, onClose, children, ...props }) {
   return (
     <BottomSheetModal
       ref={modal}
-      onDismiss={onClose}
+      onDismiss={() => isRendered.current && onDismiss()}
       // Otherwise VoiceOver reads the whole sheet as a single control.
       accessible={false}
       stackBehavior='push'

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react'
+import { useState } from 'react'
 
 import useConfirmDiscard from '../../hooks/useConfirmDiscard'
 import Sheet from '../Sheet'
@@ -7,14 +7,6 @@ import Sheet from '../Sheet'
 export default function FormSheet({ hasChanges, onClose, ...props }) {
   const confirmDiscard = useConfirmDiscard()
   const [showing, setShowing] = useState(0)
-  const isRendered = useRef(false)
-
-  useEffect(() => {
-    isRendered.current = true
-    return () => {
-      isRendered.current = false
-    }
-  }, [])
 
   async function askToClose() {
     if (!hasChanges || (await confirmDiscard())) onClose()
@@ -22,7 +14,6 @@ export default function FormSheet({ hasChanges, onClose, ...props }) {
 
   // A sheet that was dragged away has already gone, so to keep editing is to show it again.
   async function onDismiss() {
-    if (!isRendered.current) return
     await askToClose()
     setShowing(showing + 1)
   }

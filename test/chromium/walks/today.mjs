@@ -72,6 +72,20 @@ export default [
     },
   },
   {
+    name: 'lets go of a sheet that is closed before it has slid up',
+    here: LISBON,
+    async walk({ page, t, tap }) {
+      await page.evaluate((label) => {
+        const closeAtOnce = () => document.querySelector(`[aria-label="${label}"]`)?.click()
+        new MutationObserver(closeAtOnce).observe(document.body, { childList: true, subtree: true })
+      }, t('common.close'))
+      await tap(t('common.changePlace', { place: 'Lisbon' }))
+      await page.waitForTimeout(1000)
+
+      await page.getByText(t('common.choosePlace')).waitFor({ state: 'detached' })
+    },
+  },
+  {
     name: 'shows Tokyo on its own clock from a phone in London',
     here: TOKYO,
     timezone: 'Europe/London',
