@@ -2,8 +2,8 @@ import QuickLRU from 'quick-lru'
 
 /** Wraps a pure function so that it keeps its latest results, under the key that `keyOf` gives. */
 export function remember(compute, keyOf) {
-  // Over two years of days at one place, or a few days at each of 200 Spots.
-  const results = new QuickLRU({ maxSize: 1000 })
+  // A week and its neighbouring days at each of 200 Spots.
+  const results = new QuickLRU({ maxSize: 2000 })
 
   return (...args) => {
     const key = keyOf(...args)

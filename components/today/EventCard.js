@@ -42,7 +42,11 @@ export default function EventCard({ site, event }) {
       </View>
       <View>
         {at ? (
-          <BigFigure text={format.time(at, timezone, date)} variant='figure' unitVariant='strong' />
+          <BigFigure
+            text={format.time(at, timezone, date)}
+            variant={isNarrow && !format.clock24 ? 'time' : 'figure'}
+            unitVariant='strong'
+          />
         ) : (
           <Text variant='heading'>{missingEventText(event, format)}</Text>
         )}

@@ -84,11 +84,14 @@ export async function traceHorizon(terrain, place) {
   if (ownTile === UNKNOWN) return null
   const ownHeightM = heightIn(ownTile, x % 1, y % 1)
 
-  const elevationsDeg = []
-  for (let bearing = 0; bearing < 360; bearing++) {
-    const slope = await steepestSlope(tileAt, rayPoints(place, bearing, zoom), ownHeightM)
-    if (slope === null) return null
-    elevationsDeg.push(roundTo(Math.atan(slope) / RADIANS_PER_DEGREE, 2))
-  }
+  // The rays set out together, so that their tiles are decoded side by side.
+  const slopes = await Promise.all(
+    Array.from({ length: 360 }, (_, bearing) =>
+      steepestSlope(tileAt, rayPoints(place, bearing, zoom), ownHeightM)
+    )
+  )
+  if (slopes.includes(null)) return null
+
+  const elevationsDeg = slopes.map((slope) => roundTo(Math.atan(slope) / RADIANS_PER_DEGREE, 2))
   return { elevationM: Math.round(ownHeightM), elevationsDeg }
 }
