@@ -4,6 +4,9 @@ import { createRequire } from 'node:module'
 
 const { resolve } = createRequire(import.meta.url)
 
+// Rimlight needs no Expo account, so the CLI has nothing to ask of Expo's servers.
+const WITHOUT_EXPO_SERVERS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
+
 /** Starts Expo on the dev entry, and returns its process. */
 export async function startExpo({ port, env, stdio }) {
   // The preview loads Skia from these two files.
@@ -14,7 +17,7 @@ export async function startExpo({ port, env, stdio }) {
   const command = [resolve('expo/bin/cli'), 'start', '--dev-client', '--port', port]
   return spawn(process.execPath, command, {
     cwd: import.meta.dirname,
-    env: { ...process.env, ...env },
+    env: { ...WITHOUT_EXPO_SERVERS, ...process.env, ...env },
     stdio,
   })
 }

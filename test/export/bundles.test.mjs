@@ -13,12 +13,16 @@ const env = {
   EXPO_PUBLIC_API_URL: 'https://api.example',
 }
 
+const FLAGS = ['--source-maps']
+// Hermes ships no compiler for Linux on Arm.
+if (process.platform === 'linux' && process.arch === 'arm64') FLAGS.push('--no-bytecode')
+
 const megabytes = (files) =>
   (files.reduce((sum, file) => sum + statSync(file).size, 0) / 1e6).toFixed(1)
 
 function exportBundle(project, platform) {
   const folder = scratchFolder()
-  run('npx', ['expo', 'export', '--platform', platform, '--source-maps', '--output-dir', folder], {
+  run('npx', ['expo', 'export', '--platform', platform, ...FLAGS, '--output-dir', folder], {
     env,
     cwd: path.join(ROOT, project),
   })

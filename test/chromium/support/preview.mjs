@@ -17,7 +17,7 @@ export async function startPreview() {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, close: async () => {} }
 
   const url = `http://localhost:${PORT}`
-  const env = { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' }
+  const env = { CI: '1', EXPO_UNSTABLE_HEADLESS: '1' }
   const expo = await startExpo({ port: PORT, env, stdio: ['ignore', 'ignore', 'inherit'] })
   const exited = once(expo, 'exit')
 
