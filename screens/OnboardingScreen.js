@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import Button from '../components/Button'
 import ExampleAlert from '../components/onboarding/ExampleAlert'
 import OnboardingStep from '../components/onboarding/OnboardingStep'
-import useActivePlace from '../hooks/useActivePlace'
 import useServices from '../hooks/useServices'
 import { locateHere } from '../jobs/places'
+import { usePlaces } from '../stores/places'
 import { changeSettings } from '../stores/settings'
 
 const finish = () => changeSettings({ isOnboarded: true })
@@ -14,7 +14,7 @@ const finish = () => changeSettings({ isOnboarded: true })
 export default function OnboardingScreen({ navigation }) {
   const { t } = useTranslation()
   const services = useServices()
-  const place = useActivePlace()
+  const hasSearched = usePlaces(({ recents }) => recents.length > 0)
   const [hasAnswered, setHasAnswered] = useState(false)
 
   async function allowLocation() {
@@ -24,7 +24,7 @@ export default function OnboardingScreen({ navigation }) {
     setHasAnswered(true)
   }
 
-  if (!hasAnswered && !place) {
+  if (!hasAnswered && !hasSearched) {
     return (
       <OnboardingStep
         title={t('onboarding.location.title')}

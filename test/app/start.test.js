@@ -14,6 +14,15 @@ describe('onboarding', () => {
     expect(screen.getByText('Allow notifications')).toBeOnTheScreen()
   })
 
+  test('waits for the user even if a fix is already to be had', async () => {
+    await openApp({
+      isNew: true,
+      location: fakeLocation({ permission: 'granted', position: LONDON }),
+    })
+
+    expect(screen.getByText('Catch the good light')).toBeOnTheScreen()
+  })
+
   test('is not shown a second time', async () => {
     const services = await openApp({ isNew: true })
     await tap('Later')
