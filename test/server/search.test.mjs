@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { readFile } from 'node:fs/promises'
 import { after, test } from 'node:test'
 
 import * as fc from 'fast-check'
@@ -38,6 +39,23 @@ for (const [rule, typed, meant] of [
     assert.equal(`${name}, ${region}`, meant)
   })
 }
+
+test('at least 48 of 50 typed queries find the place meant at the first hit', async () => {
+  // The places meant are model-labelled. One may leave out its region.
+  const table = await readFile(new URL('../fixtures/placeQueries.tsv', import.meta.url), 'utf8')
+  const [, ...rows] = table
+    .trim()
+    .split('\n')
+    .map((line) => line.split('\t'))
+  const missed = []
+
+  for (const [typed, meant] of rows) {
+    const [{ name, region, country }] = await search(typed)
+    if (![`${name}, ${region}, ${country}`, `${name}, ${country}`].includes(meant))
+      missed.push(typed)
+  }
+  assert.ok(rows.length - missed.length >= 48, `Missed ${missed}`)
+})
 
 test('a result has all that a phone needs to make a place', async () => {
   const [zermatt] = await search('zermatt')

@@ -52,10 +52,10 @@ export async function openStage() {
       apiUrl: api.url,
     })
 
+    // It waits with no picture to take too, since the next step may point at where things come to rest.
     async function shot(name) {
-      if (!shotPath) return
       await page.waitForTimeout(ANIMATION_MS)
-      await page.screenshot({ path: shotPath(name) })
+      if (shotPath) await page.screenshot({ path: shotPath(name) })
     }
 
     try {

@@ -52,6 +52,7 @@ export default [
       await page.getByLabel(t('spots.form.name')).click()
       await page.keyboard.type('Museum Island')
       await shot('new')
+      await page.getByRole('button', { name: t('common.save') }).click({ trial: true })
       const question = page.waitForEvent('dialog')
       await page.mouse.click(100, 10)
       const firstQuestion = await question
