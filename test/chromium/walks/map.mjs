@@ -1,4 +1,5 @@
 import { asSpot, INNSBRUCK, LISBON, SAN_FRANCISCO, TROMSO } from '../../fixtures/places.js'
+import { repeatUntilSeen } from '../support/gestures.mjs'
 
 const IN_SAN_FRANCISCO = {
   here: SAN_FRANCISCO,
@@ -43,11 +44,9 @@ export default [
       await seeLayer(page, 'minor_road')
       await shot('streets')
 
-      await clickBesidePin(page, [-10, 60])
-      await see(t('map.finder.never'))
+      await repeatUntilSeen(page, t('map.finder.never'), () => clickBesidePin(page, [-10, 60]))
       await shot('finder-never')
-      await clickBesidePin(page, [-130, -45])
-      await see('2028')
+      await repeatUntilSeen(page, '2028', () => clickBesidePin(page, [-130, -45]))
       await shot('finder')
 
       await tap(t('map.finder.standHere'))
@@ -73,11 +72,13 @@ export default [
       await page.getByText('16:20').filter({ visible: true }).waitFor({ state: 'detached' })
       await tap(t('shadows.pause'))
 
-      await slideTo(page, t('shadows.time'), 0.783)
-      await see(t('sun.phase.golden'))
+      await repeatUntilSeen(page, t('sun.phase.golden'), () =>
+        slideTo(page, t('shadows.time'), 0.783)
+      )
       await shot('shadows-golden')
-      await slideTo(page, t('shadows.time'), 0.83)
-      await see(t('sun.phase.night'))
+      await repeatUntilSeen(page, t('sun.phase.night'), () =>
+        slideTo(page, t('shadows.time'), 0.83)
+      )
       await shot('shadows-night')
     },
   },

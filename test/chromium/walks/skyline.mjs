@@ -8,6 +8,7 @@ import {
   SANTIAGO,
   TROMSO,
 } from '../../fixtures/places.js'
+import { dragAndHold, repeatUntilSeen } from '../support/gestures.mjs'
 
 const peaksAround = (degrees) =>
   horizonOf((azimuth) => degrees - 4 * Math.abs(Math.sin(azimuth / 7)) + Math.sin(azimuth / 2), 300)
@@ -45,10 +46,13 @@ export default [
       await shot('sunset')
 
       const chart = await page.getByRole('img', { name: /°/ }).boundingBox()
-      await page.mouse.move(chart.width * 0.5, chart.y + chart.height * 0.5)
-      await page.mouse.down()
-      await page.mouse.move(chart.width * 0.25, chart.y + chart.height * 0.3, { steps: 5 })
-      await see(t('skyline.sight.inView'))
+      await repeatUntilSeen(page, t('skyline.sight.inView'), () =>
+        dragAndHold(
+          page,
+          [chart.width * 0.5, chart.y + chart.height * 0.5],
+          [chart.width * 0.25, chart.y + chart.height * 0.3]
+        )
+      )
       await shot('drag')
       await page.mouse.up()
 

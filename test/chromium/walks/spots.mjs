@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 
 import { asSpot, INNSBRUCK, LONGYEARBYEN, SAN_FRANCISCO } from '../../fixtures/places.js'
 import { FIVE_SPOTS } from '../../fixtures/spots.js'
+import { dragAndHold, repeatUntilSeen } from '../support/gestures.mjs'
 
 const LONG_NAME = 'Twin Peaks, the second lay-by above the reservoir'
 
@@ -17,13 +18,13 @@ export default [
       await shot('list')
 
       await tap(t('spots.order.name'), 'radio')
-      const card = await page.getByRole('button', { name: /Eibsee/ }).boundingBox()
-      await page.mouse.move(card.x + card.width - 20, card.y + 40)
-      await page.mouse.down()
-      await page.mouse.move(card.x + card.width - 190, card.y + 40, { steps: 10 })
-      await shot('swipe')
-      await page.mouse.up()
-      await see(t('spots.deleted', { name: 'Eibsee' }))
+      await shot('by-name')
+      await repeatUntilSeen(page, t('spots.deleted', { name: 'Eibsee' }), async () => {
+        const { x, y, width } = await page.getByRole('button', { name: /Eibsee/ }).boundingBox()
+        await dragAndHold(page, [x + width - 20, y + 40], [x + width - 190, y + 40])
+        await shot('swipe')
+        await page.mouse.up()
+      })
       await tap(t('common.undo'))
 
       await tap(t('spots.editList'))

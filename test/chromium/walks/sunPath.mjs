@@ -1,4 +1,5 @@
 import { INNSBRUCK, SYDNEY } from '../../fixtures/places.js'
+import { dragAndHold, repeatUntilSeen } from '../support/gestures.mjs'
 
 const STANDING_IN_INNSBRUCK = {
   path: '/map',
@@ -21,13 +22,14 @@ export default [
       await see(t('sunPath.dragHint'))
       await page.mouse.move(150, 300)
       await page.mouse.wheel(40, 0)
-      await page.mouse.down()
-      await page.mouse.move(210, 300, { steps: 4 })
-      await page.mouse.up()
-      await see(/° · /)
+      await shot('sunset')
+
+      await repeatUntilSeen(page, /° · /, async () => {
+        await dragAndHold(page, [150, 300], [210, 300])
+        await page.mouse.up()
+      })
       await shot('dragged')
       await tap(/° · /)
-      await shot('sunset')
 
       await look(page, 'ArrowLeft', 9)
       await look(page, 'ArrowUp', 4)

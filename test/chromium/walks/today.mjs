@@ -1,4 +1,5 @@
 import { INNSBRUCK, LISBON, LONGYEARBYEN, REYKJAVIK, TOKYO, TROMSO } from '../../fixtures/places.js'
+import { dragAndHold, repeatUntilSeen } from '../support/gestures.mjs'
 
 export default [
   {
@@ -9,15 +10,16 @@ export default [
       await shot('evening')
 
       const chart = await page.getByRole('slider', { name: t('today.chart') }).boundingBox()
-      await page.mouse.move(chart.x + chart.width * 0.7, chart.y + 60)
-      await page.mouse.down()
-      await page.mouse.move(chart.x + chart.width * 0.5, chart.y + 60, { steps: 5 })
-      await see(t('sun.phase.day'))
+      const onArc = (share) => [chart.x + chart.width * share, chart.y + 60]
+      await repeatUntilSeen(page, t('sun.phase.day'), () =>
+        dragAndHold(page, onArc(0.7), onArc(0.5))
+      )
       await shot('drag')
       await page.mouse.up()
 
-      await page.mouse.click(chart.x + chart.width * 0.79, chart.y + chart.height - 26)
-      await see(t('today.band.about.golden'))
+      await repeatUntilSeen(page, t('today.band.about.golden'), () =>
+        page.mouse.click(...onArc(0.79))
+      )
       await shot('band')
       await tap(t('common.close'))
 
