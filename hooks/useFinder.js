@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useMemo, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 
 import useAndroidBack from './useAndroidBack'
 import { bearingTo } from '../utils/map/bearings'
@@ -31,7 +31,8 @@ export default function useFinder(site, today) {
     return { landmark: aim.landmark, bearing, alignments: findAlignments(site, bearing, today) }
   }, [aim, site, today])
 
-  const close = () => setAim(null)
+  // Android asks its newest listener first, so a new one at each render would get ahead of a sheet's.
+  const close = useCallback(() => setAim(null), [])
   useAndroidBack(useIsFocused() && aim ? close : null)
 
   function aimAt(landmark) {
