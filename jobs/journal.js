@@ -1,5 +1,6 @@
 import askForEach from './askForEach'
 import oneAtATime from './oneAtATime'
+import reportFailure from './reportFailure'
 import { useForecasts } from '../stores/forecasts'
 import { journal } from '../stores/journal'
 import { lookedUpEntry } from '../utils/journal/entry'
@@ -60,7 +61,7 @@ export function watchJournal(services) {
   journal
     .load()
     .then(() => removeStrayPhotos(services))
-    .catch((error) => console.warn('The journal could not be tidied', error))
+    .catch(reportFailure)
 
   const stops = [
     journal.subscribe((changes) => changes.some(isNewlyWaiting) && lookUpEntries(services)),

@@ -1,7 +1,6 @@
 import askForEach from './askForEach'
 import { refreshForecasts } from './forecasts'
 import { fetchMissingHorizons } from './horizons'
-import { useDevice } from '../stores/device'
 import { setLocating } from '../stores/locating'
 import {
   recordFix,
@@ -47,7 +46,7 @@ export async function refreshAllPlaces(services) {
 export async function locateHere({ location }) {
   setLocating(true)
   const { status, position } = await location.locate().finally(() => setLocating(false))
-  if (status === 'ok') recordFix(position, useDevice.getState().timezone)
+  if (status === 'ok') recordFix(position)
   return status
 }
 

@@ -43,7 +43,8 @@ export function showPlace(place) {
   usePlaces.setState({ activeId: place.id, visited: isSaved ? null : place })
 }
 
-export function recordFix(position, deviceZone) {
+export function recordFix(position) {
+  const deviceZone = useDevice.getState().timezone
   const { here, isHereFromFix, hereZone } = usePlaces.getState()
   const isSamePlace = here && distanceM(here, position) <= SAME_FIX_M
   if (isSamePlace && isHereFromFix && hereZone === deviceZone) return

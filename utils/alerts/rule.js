@@ -1,4 +1,5 @@
 import { HERE_ID } from '../places/place.js'
+import { twoDigits } from '../text/format.js'
 
 /** What a rule can wait for, in the order of the day. `light` is the band that it begins, if any. */
 export const PHASES = {
@@ -58,5 +59,5 @@ export function clockOf(latestTime) {
 }
 
 export function latestTimeOf({ hour, minute }) {
-  return [hour, minute].map((part) => String(part).padStart(2, '0')).join(':')
+  return [hour, minute].map(twoDigits).join(':')
 }

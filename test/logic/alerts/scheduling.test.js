@@ -198,7 +198,7 @@ describe('a background run in a new time zone with no new fix', () => {
 
   test('is undone by a fix', async () => {
     await wakeIn('America/New_York')
-    recordFix(NEW_YORK, 'America/New_York')
+    recordFix(NEW_YORK)
     await scheduleAlerts(services)
 
     expect(pendingTimes(alarms, 'America/New_York')[0]).toBe('2027-03-21 06:58')
